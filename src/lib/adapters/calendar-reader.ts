@@ -1,0 +1,5 @@
+import type { CalendarReader } from '@/lib/services/calendar-reader';
+
+export function createDeviceCalendarReader(): CalendarReader {
+  return { isSupported: true };
+}

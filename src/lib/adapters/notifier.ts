@@ -1,0 +1,5 @@
+import type { Notifier } from '@/lib/services/notifier';
+
+export function createDeviceNotifier(): Notifier {
+  return {};
+}

@@ -1,0 +1,1 @@
+export type LauncherShortcuts = Record<string, never>;
