@@ -1,0 +1,5 @@
+import type { CalendarReader } from '@/lib/services/calendar-reader';
+
+export function createFakeCalendarReader(): CalendarReader {
+  return { isSupported: true };
+}

@@ -1,0 +1,6 @@
+import type { Clock } from '@/lib/services/clock';
+import type { Notifier } from '@/lib/services/notifier';
+
+export function createFakeNotifier(_clock: Clock): Notifier {
+  return {};
+}

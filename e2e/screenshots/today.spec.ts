@@ -1,0 +1,3 @@
+import { defineScene } from './scene';
+
+defineScene('today', {});

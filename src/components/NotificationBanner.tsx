@@ -1,0 +1,3 @@
+export function NotificationBanner(_props: { isNeeded?: boolean }) {
+  return null;
+}

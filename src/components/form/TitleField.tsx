@@ -1,0 +1,29 @@
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { FieldError } from '@/components/FieldError';
+import { TextField } from '@/components/TextField';
+import { SPACE } from '@/theme';
+
+type TitleFieldProps = { label: string; placeholder: string; autoFocus: boolean };
+
+/** The borderless title of an editor, bound to the `title` field of the surrounding form. */
+export function TitleField(props: TitleFieldProps) {
+  const { field, fieldState, formState } = useController<{ title: string }>({ name: 'title' });
+  const { ref, onChange } = field;
+  return (
+    <View style={styles.field}>
+      <TextField
+        {...props}
+        ref={ref}
+        variant="figure"
+        defaultValue={formState.defaultValues?.title}
+        enterKeyHint="done"
+        onChangeText={onChange}
+      />
+      <FieldError message={fieldState.error?.message} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { paddingHorizontal: SPACE.xs } });
