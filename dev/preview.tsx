@@ -27,7 +27,7 @@ const services: Services = {
   ...fakes,
   calendar: createPreviewCalendarReader(fakes.clock),
   dateTimePicker: { presentation: 'inline', Component: FakeDateTimePicker },
-  files: createPreviewFileGateway(fakes.clock),
+  files: createPreviewFileGateway(),
   notifier: createPreviewNotifier(fakes.clock),
   storage: indexedDbStorage,
 };
