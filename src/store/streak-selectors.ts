@@ -1,4 +1,21 @@
-import type { RootState } from '.';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
-export const selectCurrentStreak = (_state: RootState): number => 0;
-export const selectCurrentRoutineStreak = (_state: RootState, _routineId: string): number => 0;
+import type { History } from '@/lib/domain/history';
+import { getCurrentStreak } from '@/lib/domain/streaks';
+
+import { selectRecords, selectRoutine, selectRoutines, selectToday } from './selectors';
+
+export const selectHistory = createSelector(
+  [selectRoutines, selectRecords, selectToday],
+  (routines, records, today): History => ({ routines, records, today }),
+  { memoize: lruMemoize },
+);
+
+export const selectCurrentStreak = createSelector([selectHistory], (history) =>
+  getCurrentStreak(history),
+);
+
+export const selectCurrentRoutineStreak = createSelector(
+  [selectHistory, selectRoutine],
+  (history, routine) => (routine ? getCurrentStreak(history, routine) : 0),
+);

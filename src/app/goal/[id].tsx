@@ -1,1 +1,8 @@
-export { NotFoundPage as default } from '@/components/NotFoundPage';
+import { useLocalSearchParams } from 'expo-router';
+
+import { GoalDetailScreen } from '@/screens/goal-detail/GoalDetailScreen';
+
+export default function GoalRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <GoalDetailScreen goalId={id} />;
+}

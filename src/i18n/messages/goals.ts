@@ -1,3 +1,100 @@
 import { defineMessages } from '@/i18n/define-messages';
 
-export const goals = defineMessages({ en: {}, ko: {}, ja: {} });
+export const goals = defineMessages({
+  en: {
+    add: 'Add goal',
+    addRoutine: 'Add routine',
+    goalCount_one: '{{count}} goal',
+    goalCount_other: '{{count}} goals',
+    routineCount_one: '{{count}} routine',
+    routineCount_other: '{{count}} routines',
+    thisWeek: 'this week',
+    archivedCount: 'Archived ({{goalCount}})',
+    archivedNotice:
+      'This goal is archived. Its routines aren’t scheduled, and its history is kept.',
+    routines: 'Routines',
+    deletedRoutines: 'Deleted routines',
+    noRoutines: {
+      title: 'No routines yet',
+      message: 'Add one small thing you can do again and again.',
+    },
+    empty: {
+      title: 'Create your first goal',
+      message: 'A goal gathers the routines that get you there.',
+    },
+    allArchived: {
+      title: 'No active goals',
+      message: 'Start a new goal, or bring one back from the archive.',
+    },
+    status: {
+      paused: 'Paused',
+      pausedUntil: 'Paused until {{date}}',
+      pausesOn: 'Pauses on {{date}}',
+      startsOn: 'Starts {{date}}',
+      endedOn: 'Ended {{date}}',
+      deletedOn: 'Deleted {{date}}',
+    },
+  },
+  ko: {
+    add: '목표 추가',
+    addRoutine: '루틴 추가',
+    goalCount_other: '목표 {{count}}개',
+    routineCount_other: '루틴 {{count}}개',
+    thisWeek: '이번 주',
+    archivedCount: '보관함 ({{goalCount}})',
+    archivedNotice: '보관한 목표예요. 루틴은 일정에 나오지 않고 기록은 그대로 남아요.',
+    routines: '루틴',
+    deletedRoutines: '삭제한 루틴',
+    noRoutines: {
+      title: '아직 루틴이 없어요',
+      message: '꾸준히 할 수 있는 작은 일 하나를 추가해 보세요.',
+    },
+    empty: {
+      title: '첫 목표를 만들어 보세요',
+      message: '목표를 정하고 그에 맞는 루틴을 모아 보세요.',
+    },
+    allArchived: {
+      title: '진행 중인 목표가 없어요',
+      message: '새 목표를 만들거나 보관함에서 다시 꺼내 보세요.',
+    },
+    status: {
+      paused: '쉬는 중',
+      pausedUntil: '{{date}}까지 쉬는 중',
+      pausesOn: '{{date}}부터 쉬어요',
+      startsOn: '{{date}} 시작',
+      endedOn: '{{date}} 종료',
+      deletedOn: '{{date}} 삭제',
+    },
+  },
+  ja: {
+    add: '目標を追加',
+    addRoutine: 'ルーティンを追加',
+    goalCount_other: '目標{{count}}件',
+    routineCount_other: 'ルーティン{{count}}件',
+    thisWeek: '今週',
+    archivedCount: 'アーカイブ（{{goalCount}}）',
+    archivedNotice: 'アーカイブ済みの目標です。ルーティンは予定に入らず、記録はそのまま残ります。',
+    routines: 'ルーティン',
+    deletedRoutines: '削除したルーティン',
+    noRoutines: {
+      title: 'ルーティンはまだありません',
+      message: '続けられる小さなことを、ひとつ追加しましょう。',
+    },
+    empty: {
+      title: '最初の目標を作りましょう',
+      message: '目標を決めて、そのためのルーティンをまとめましょう。',
+    },
+    allArchived: {
+      title: '進行中の目標はありません',
+      message: '新しい目標を作るか、アーカイブから戻しましょう。',
+    },
+    status: {
+      paused: '休止中',
+      pausedUntil: '{{date}}まで休止中',
+      pausesOn: '{{date}}から休止',
+      startsOn: '{{date}}に開始',
+      endedOn: '{{date}}に終了',
+      deletedOn: '{{date}}に削除',
+    },
+  },
+});

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { SPACE } from '@/theme';
+
+import { DayMarkShape } from './DayMarkShape';
+
+const MARKS = ['done', 'partial', 'skipped', 'missed'] as const;
+
+export function DayMarkLegend({ color }: { color: string }) {
+  const { t } = useTranslation();
+  return (
+    <View aria-hidden style={styles.legend}>
+      {MARKS.map((mark) => (
+        <View key={mark} style={styles.entry}>
+          <DayMarkShape mark={mark} color={color} style={styles.shape} />
+          <Text variant="label" color="onSurfaceVariant" scale="heading">
+            {t(`stats.mark.${mark}`)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md, rowGap: SPACE.xs },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  shape: { width: 11, height: 11, borderRadius: 3 },
+});

@@ -1,0 +1,31 @@
+import {
+  DAYS_PER_WEEK,
+  getEarlierDate,
+  getFirstDateOfWeek,
+  getMonthKey,
+  shiftDate,
+  type LocalDate,
+  type MonthKey,
+  type WeekStart,
+} from './dates';
+
+/** `weekStartDates` holds the first date of each of the month's columns, oldest first. */
+export type HeatmapMonth = { month: MonthKey; weekStartDates: LocalDate[] };
+
+const MIDWEEK_OFFSET = 3;
+
+/**
+ * Groups the weeks from `firstDate` to `lastDate` by month, newest month first. A week belongs to
+ * the month that has most of its days, and never to a month after that of `lastDate`.
+ */
+export function listHeatmapMonths(firstDate: LocalDate, lastDate: LocalDate, weekStart: WeekStart) {
+  const months: HeatmapMonth[] = [];
+  let date = getFirstDateOfWeek(firstDate, weekStart);
+  while (date <= lastDate) {
+    const month = getMonthKey(getEarlierDate(shiftDate(date, MIDWEEK_OFFSET), lastDate));
+    if (months.at(-1)?.month !== month) months.push({ month, weekStartDates: [] });
+    months.at(-1)?.weekStartDates.push(date);
+    date = shiftDate(date, DAYS_PER_WEEK);
+  }
+  return months.reverse();
+}
