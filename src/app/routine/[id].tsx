@@ -1,1 +1,8 @@
-export { NotFoundPage as default } from '@/components/NotFoundPage';
+import { useLocalSearchParams } from 'expo-router';
+
+import { RoutineDetailScreen } from '@/screens/routine-detail/RoutineDetailScreen';
+
+export default function RoutineRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <RoutineDetailScreen routineId={id} />;
+}

@@ -18,8 +18,8 @@ export const stats = defineMessages({
     },
     next: { day: 'Next day', week: 'Next week', month: 'Next month', year: 'Next year' },
     current: { week: 'This week', month: 'This month', year: 'This year' },
-    backToToday: 'Back to today',
     dateRange: '{{start}} – {{end}}',
+    dateRangeWithYear: '{{start}} – {{end}}, {{endYear}}',
     monthWithYear: '{{month}} {{year}}',
     baseline: {
       day: 'the day before',
@@ -77,8 +77,8 @@ export const stats = defineMessages({
     previous: { day: '이전 날', week: '이전 주', month: '이전 달', year: '이전 해' },
     next: { day: '다음 날', week: '다음 주', month: '다음 달', year: '다음 해' },
     current: { week: '이번 주', month: '이번 달', year: '올해' },
-    backToToday: '오늘로 돌아가기',
     dateRange: '{{start}} ~ {{end}}',
+    dateRangeWithYear: '{{startYear}} {{start}} ~ {{end}}',
     monthWithYear: '{{year}} {{month}}',
     baseline: { day: '전날', week: '전주', month: '전월', year: '전년' },
     change: {
@@ -129,8 +129,8 @@ export const stats = defineMessages({
     previous: { day: '前の日', week: '前の週', month: '前の月', year: '前の年' },
     next: { day: '次の日', week: '次の週', month: '次の月', year: '次の年' },
     current: { week: '今週', month: '今月', year: '今年' },
-    backToToday: '今日に戻る',
     dateRange: '{{start}}〜{{end}}',
+    dateRangeWithYear: '{{startYear}}{{start}}〜{{end}}',
     monthWithYear: '{{year}}{{month}}',
     baseline: { day: '前日', week: '前週', month: '前月', year: '前年' },
     change: {
