@@ -1,1 +1,1 @@
-export { NotFoundPage as default } from '@/components/NotFoundPage';
+export { CalendarImportScreen as default } from '@/screens/calendar-import/CalendarImportScreen';

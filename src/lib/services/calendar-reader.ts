@@ -1,1 +1,14 @@
-export type CalendarReader = { isSupported: boolean };
+import type { CalendarEntry, ImportRange, ImportSource } from '@/lib/domain/calendar-import';
+
+/** Read-only access to the device's calendars and reminder lists. */
+export type CalendarReader = {
+  isSupported: boolean;
+  /** Only iOS has `reminders`. */
+  sources: ImportSource[];
+  /** Resolves to whether access is granted. It never shows a prompt. */
+  hasPermission(source: ImportSource): Promise<boolean>;
+  /** Shows the system prompt if the system still allows one, and resolves like `hasPermission`. */
+  requestPermission(source: ImportSource): Promise<boolean>;
+  /** Rejects without permission. The result may also hold entries outside `range`. */
+  listEntries(source: ImportSource, range: ImportRange, timeZone: string): Promise<CalendarEntry[]>;
+};
