@@ -6,7 +6,15 @@ import { countCodePoints } from './text';
 
 /** The `params` of a custom zod issue. `describeIssue` in src/i18n turns one into a message. */
 export type Violation =
-  | { rule: 'required' | 'noWeekday' | 'endBeforeStart' | 'dateOutOfRange' | 'notAscending' }
+  | {
+      rule:
+        | 'required'
+        | 'noWeekday'
+        | 'noRoutine'
+        | 'endBeforeStart'
+        | 'dateOutOfRange'
+        | 'notAscending';
+    }
   | { rule: 'tooLong'; max: number }
   | { rule: 'outOfRange'; min: number; max: number };
 
@@ -36,7 +44,8 @@ export function createRequiredTextSchema(maxLength: number) {
 export function createIntegerSchema({ min, max }: Range) {
   return z.custom<number>(
     (value) => typeof value === 'number' && Number.isInteger(value) && value >= min && value <= max,
-    describeViolation({ rule: 'outOfRange', min, max }),
+    // A custom schema aborts by default, which would hide the errors of the rules across fields.
+    { ...describeViolation({ rule: 'outOfRange', min, max }), abort: false },
   );
 }
 

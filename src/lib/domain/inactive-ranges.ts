@@ -58,3 +58,9 @@ export function endPause(routine: Routine, today: LocalDate): Routine {
   const pause = findPause(routine, today);
   return endRanges(routine, today, (range) => range === pause);
 }
+
+/** A deleted, archived or ended routine has nothing to pause. */
+export function canPauseRoutine(routine: Routine, today: LocalDate): boolean {
+  const hasEnded = routine.endDate !== undefined && routine.endDate < today;
+  return !routine.deletedAt && !hasEnded && !routine.inactiveRanges.some(isOpenArchiveRange);
+}

@@ -101,6 +101,8 @@ function areRevisionsAscending(revisions: { replacedOn: string }[]): boolean {
   );
 }
 
+export const scheduleSchema = scheduleFieldsSchema.superRefine(checkSchedule);
+
 export const routineDraftSchema = draftFieldsSchema.superRefine(checkSchedule);
 
 export const routineSchema = draftFieldsSchema
@@ -119,6 +121,17 @@ export const routineSchema = draftFieldsSchema
   })
   .superRefine(checkSchedule);
 
+export const pauseDraftSchema = z
+  .object({
+    routineIds: z
+      .array(idSchema)
+      .refine((ids) => ids.length > 0, describeViolation({ rule: 'noRoutine' })),
+    startDate: dateSchema,
+    endDate: dateSchema.optional(),
+  })
+  .superRefine(checkDateOrder);
+
+export type PauseDraft = z.infer<typeof pauseDraftSchema>;
 export type TrackingType = (typeof TRACKING_TYPES)[number];
 export type RepeatType = (typeof REPEAT_TYPES)[number];
 export type InactiveRange = z.infer<typeof inactiveRangeSchema>;

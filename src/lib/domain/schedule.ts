@@ -10,8 +10,11 @@ import {
 } from './dates';
 import type { InactiveRange, Routine, Schedule } from './routine-schema';
 
+/** The part of a routine that decides its dates. */
+type ScheduleHistory = Schedule & Pick<Routine, 'revisions' | 'inactiveRanges' | 'deletedOn'>;
+
 /** Returns the schedule that applies on `date`: an earlier revision, or the current one. */
-export function getScheduleOn(routine: Routine, date: LocalDate): Schedule {
+export function getScheduleOn(routine: ScheduleHistory, date: LocalDate): Schedule {
   for (const revision of routine.revisions) {
     if (date < revision.replacedOn) return revision;
   }
@@ -22,12 +25,15 @@ export function isDateInRange(range: { startDate: string; endDate?: string }, da
   return date >= range.startDate && (range.endDate === undefined || date <= range.endDate);
 }
 
-export function findInactiveRange(routine: Routine, date: LocalDate): InactiveRange | undefined {
+export function findInactiveRange(
+  routine: ScheduleHistory,
+  date: LocalDate,
+): InactiveRange | undefined {
   return routine.inactiveRanges.find((range) => isDateInRange(range, date));
 }
 
 /** A weekly quota is scheduled on every day; `isOccurrenceDue` decides which days are required. */
-export function isRoutineScheduled(routine: Routine, date: LocalDate): boolean {
+export function isRoutineScheduled(routine: ScheduleHistory, date: LocalDate): boolean {
   if (routine.deletedOn !== undefined && date >= routine.deletedOn) return false;
   return matchesSchedule(getScheduleOn(routine, date), date) && !findInactiveRange(routine, date);
 }
@@ -53,7 +59,7 @@ function matchesMonthDay(monthDay: number, date: LocalDate): boolean {
 }
 
 /** Yields the scheduled dates from `startDate` on, in order, until the routine ends. */
-export function* iterateScheduledDates(routine: Routine, startDate: LocalDate) {
+export function* iterateScheduledDates(routine: ScheduleHistory, startDate: LocalDate) {
   const lastDate = getLastPossibleDate(routine);
   for (let date = startDate; date <= lastDate; date = shiftDate(date, 1)) {
     if (isRoutineScheduled(routine, date)) yield date;
@@ -61,7 +67,7 @@ export function* iterateScheduledDates(routine: Routine, startDate: LocalDate) {
 }
 
 /** An upper bound on the scheduled dates, so that a search stops where the routine does. */
-function getLastPossibleDate(routine: Routine): LocalDate {
+function getLastPossibleDate(routine: ScheduleHistory): LocalDate {
   const openRange = routine.inactiveRanges.find((range) => range.endDate === undefined);
   const lastRevisionDate = routine.revisions.at(-1)?.replacedOn ?? '';
   return (
@@ -71,7 +77,11 @@ function getLastPossibleDate(routine: Routine): LocalDate {
   );
 }
 
-export function listNextScheduledDates(routine: Routine, startDate: LocalDate, maxCount: number) {
+export function listNextScheduledDates(
+  routine: ScheduleHistory,
+  startDate: LocalDate,
+  maxCount: number,
+) {
   const dates: LocalDate[] = [];
   for (const date of iterateScheduledDates(routine, startDate)) {
     if (dates.push(date) === maxCount) break;
