@@ -1,1 +1,8 @@
-export { NotFoundPage as default } from '@/components/NotFoundPage';
+import { useLocalSearchParams } from 'expo-router';
+
+import { GoalEditorScreen } from '@/screens/goal-editor/GoalEditorScreen';
+
+export default function GoalEditorRoute() {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  return <GoalEditorScreen goalId={id} />;
+}

@@ -1,1 +1,8 @@
-export { NotFoundPage as default } from '@/components/NotFoundPage';
+import { useLocalSearchParams } from 'expo-router';
+
+import { PauseScreen } from '@/screens/pause/PauseScreen';
+
+export default function PauseRoute() {
+  const { routineId } = useLocalSearchParams<{ routineId?: string }>();
+  return <PauseScreen routineId={routineId} />;
+}

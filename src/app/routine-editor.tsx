@@ -1,1 +1,8 @@
-export { NotFoundPage as default } from '@/components/NotFoundPage';
+import { useLocalSearchParams } from 'expo-router';
+
+import { RoutineEditorScreen } from '@/screens/routine-editor/RoutineEditorScreen';
+
+export default function RoutineEditorRoute() {
+  const { id, goalId } = useLocalSearchParams<{ id?: string; goalId?: string }>();
+  return <RoutineEditorScreen routineId={id} goalId={goalId} />;
+}

@@ -17,10 +17,19 @@ type StepperProps = {
   range: Range;
   step?: number;
   unit?: string;
+  autoFocus?: boolean;
   onChange: (value: number) => void;
 };
 
-export function Stepper({ label, value, range, step = 1, unit, onChange }: StepperProps) {
+export function Stepper({
+  label,
+  value,
+  range,
+  step = 1,
+  unit,
+  autoFocus,
+  onChange,
+}: StepperProps) {
   const { t } = useTranslation();
   const [typedText, setTypedText] = useState<string>();
   const text = typedText ?? (Number.isNaN(value) ? '' : String(value));
@@ -56,6 +65,7 @@ export function Stepper({ label, value, range, step = 1, unit, onChange }: Stepp
             variant="bodyStrong"
             value={text}
             inputMode="numeric"
+            autoFocus={autoFocus}
             selectTextOnFocus
             onChangeText={handleTextChange}
             style={styles.input}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   NestedReorderableList,
@@ -17,6 +16,7 @@ import { useServices } from '@/components/services-context';
 import type { ChecklistItem } from '@/lib/domain/field-schemas';
 
 import { ChecklistItemRow } from './ChecklistItemRow';
+import { FormSection } from './FormSection';
 
 type ChecklistValues = { checklist: ChecklistItem[] };
 
@@ -48,7 +48,7 @@ export function ChecklistField({ hasCheckboxes }: { hasCheckboxes: boolean }) {
   }
 
   return (
-    <View>
+    <FormSection>
       <SectionHeader title={t('common.checklist.title')} />
       <Card>
         <NestedReorderableList
@@ -82,6 +82,6 @@ export function ChecklistField({ hasCheckboxes }: { hasCheckboxes: boolean }) {
           onPress={() => insertItem(items.length)}
         />
       </Card>
-    </View>
+    </FormSection>
   );
 }

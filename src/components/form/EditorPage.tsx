@@ -12,10 +12,22 @@ import { GUTTER, SPACE } from '@/theme';
 
 import type { EditorState } from './use-editor-form';
 
-type EditorPageProps = { title: string; editor: EditorState; children: ReactNode };
+type EditorPageProps = {
+  title: string;
+  editor: EditorState;
+  kind?: 'modal' | 'stack';
+  saveLabel?: string;
+  children: ReactNode;
+};
 
 /** The frame of an editor: Close, the title, Save, and a body that stays above the keyboard. */
-export function EditorPage({ title, editor, children }: EditorPageProps) {
+export function EditorPage({
+  title,
+  editor,
+  kind = 'modal',
+  saveLabel,
+  children,
+}: EditorPageProps) {
   const { t } = useTranslation();
   // A field's own message may be scrolled out of view, so a summary stays under Save.
   const validationSummary =
@@ -23,9 +35,9 @@ export function EditorPage({ title, editor, children }: EditorPageProps) {
   const problem = editor.hasFailed ? t('common.saveFailedInForm') : validationSummary;
 
   return (
-    <Page kind="modal">
-      <NavigationBar title={title} dismissal="close">
-        <Button label={t('common.save')} shape="pill" onPress={editor.save} />
+    <Page kind={kind}>
+      <NavigationBar title={title} dismissal={kind === 'modal' ? 'close' : 'back'}>
+        <Button label={saveLabel ?? t('common.save')} shape="pill" onPress={editor.save} />
       </NavigationBar>
       {problem && (
         <View style={styles.problem}>

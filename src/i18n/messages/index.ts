@@ -4,6 +4,7 @@ import { calendar } from './calendar';
 import { common } from './common';
 import { csv } from './csv';
 import { format } from './format';
+import { goalEditor } from './goal-editor';
 import { goals } from './goals';
 import { loop } from './loop';
 import { occurrence } from './occurrence';
@@ -26,6 +27,7 @@ export const MESSAGES = {
   common,
   csv,
   format,
+  goalEditor,
   goals,
   loop,
   occurrence,

@@ -1,3 +1,70 @@
 import { defineMessages } from '@/i18n/define-messages';
 
-export const templates = defineMessages({ en: {}, ko: {}, ja: {} });
+export const templates = defineMessages({
+  en: {
+    heading: 'Or start from an idea',
+    add: 'Add {{title}}',
+    goals: {
+      health: 'Health',
+      learning: 'Learning',
+      mind: 'Calm mind',
+      home: 'Tidy home',
+    },
+    routines: {
+      walk: 'Walk',
+      water: 'Drink water',
+      stretch: 'Stretch',
+      read: 'Read',
+      review: 'Review notes',
+      meditate: 'Meditate',
+      journal: 'Journal',
+      tidy: 'Tidy up',
+      laundry: 'Laundry',
+    },
+    glasses: 'glasses',
+  },
+  ko: {
+    heading: '이런 목표로 시작해 보세요',
+    add: '{{title}} 추가',
+    goals: {
+      health: '건강',
+      learning: '공부',
+      mind: '마음 챙김',
+      home: '깔끔한 집',
+    },
+    routines: {
+      walk: '산책',
+      water: '물 마시기',
+      stretch: '스트레칭',
+      read: '독서',
+      review: '복습하기',
+      meditate: '명상',
+      journal: '일기 쓰기',
+      tidy: '정리하기',
+      laundry: '빨래',
+    },
+    glasses: '잔',
+  },
+  ja: {
+    heading: 'テンプレートから始める',
+    add: '{{title}}を追加',
+    goals: {
+      health: '健康',
+      learning: '学習',
+      mind: 'こころのケア',
+      home: 'すっきりした家',
+    },
+    routines: {
+      walk: '散歩',
+      water: '水を飲む',
+      stretch: 'ストレッチ',
+      read: '読書',
+      review: '復習する',
+      meditate: '瞑想',
+      journal: '日記を書く',
+      tidy: '片づけ',
+      laundry: '洗濯',
+    },
+    glasses: '杯',
+  },
+});
