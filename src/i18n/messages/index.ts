@@ -1,5 +1,6 @@
 import { about } from './about';
 import { backup } from './backup';
+import { backupProblems } from './backup-problems';
 import { calendar } from './calendar';
 import { common } from './common';
 import { csv } from './csv';
@@ -23,6 +24,7 @@ import { validation } from './validation';
 export const MESSAGES = {
   about,
   backup,
+  backupProblems,
   calendar,
   common,
   csv,
