@@ -51,6 +51,9 @@ async function storeSampleData() {
   location.replace(location.pathname);
 }
 
+// A phone's multi-line field grows with its text.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+
 if (new URLSearchParams(location.search).get('data') === 'sample') {
   void storeSampleData();
 } else {

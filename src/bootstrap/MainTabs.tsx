@@ -53,7 +53,7 @@ export function MainTabs() {
               />
             ),
             tabBarLabel: ({ focused, children }) => (
-              <Text variant="labelStrong" color={getColor(focused)} scale="fixed" numberOfLines={1}>
+              <Text variant="labelStrong" color={getColor(focused)} scale="tab" numberOfLines={1}>
                 {children}
               </Text>
             ),

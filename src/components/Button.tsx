@@ -57,7 +57,7 @@ export function Button(props: ButtonProps) {
       )}
       <Text
         variant={background && shape === 'block' ? 'bodyStrong' : 'subtitleStrong'}
-        scale={shape === 'pill' ? 'heading' : 'flowing'}
+        scale={shape === 'pill' ? 'fixed' : 'flowing'}
         tint={tint}
         align="center"
         style={styles.label}
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
   },
   block: { minHeight: 50, borderRadius: CORNER.card, paddingHorizontal: SPACE.lg },
-  pill: { borderRadius: CORNER.pill, paddingHorizontal: SPACE.lg },
+  pill: { minWidth: 60, borderRadius: CORNER.pill, paddingHorizontal: SPACE.lg },
   text: { paddingHorizontal: SPACE.xs },
   label: { flexShrink: 1 },
 });

@@ -16,7 +16,7 @@ export type CaptionPart = {
 type CaptionProps = { parts: (CaptionPart | undefined | false)[]; numberOfLines?: number };
 
 /** A row's second line: short facts, each with an optional icon, joined by " · ". */
-export function Caption({ parts, numberOfLines = 2 }: CaptionProps) {
+export function Caption({ parts, numberOfLines = 3 }: CaptionProps) {
   const visibleParts = parts.filter((part) => part !== undefined && part !== false);
   if (visibleParts.length === 0) return null;
 

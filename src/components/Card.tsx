@@ -15,10 +15,15 @@ export function Card({ children, isPadded, style }: CardProps) {
 
 type RowGroupProps = { children: ReactNode; dividerInset?: number };
 
-/** A card with a divider between its children. */
-export function RowGroup({ children, dividerInset }: RowGroupProps) {
+/** A card with a divider between its children, and none under `header`. */
+export function RowGroup({
+  header,
+  children,
+  dividerInset,
+}: RowGroupProps & { header?: ReactNode }) {
   return (
     <Card>
+      {header}
       {Children.toArray(children).map((child, index) => (
         <Fragment key={isValidElement(child) ? child.key : index}>
           {index > 0 && <Divider inset={dividerInset} />}

@@ -15,6 +15,8 @@ type ListRowProps = {
   leading?: ReactNode;
   description?: string;
   value?: string;
+  /** A mark before `value`. */
+  valueLeading?: ReactNode;
   /** A control at the end of the row. A row with one has no chevron. */
   control?: ReactNode;
   error?: string;
@@ -33,7 +35,7 @@ export function ListRow(props: ListRowProps) {
     <>
       {leading ?? (icon && <Icon name={icon} color={iconColor} />)}
       <View style={styles.texts}>
-        <View style={styles.labels}>
+        <View style={[styles.labels, description !== undefined && styles.describedLabels]}>
           <Text color={LABEL_COLORS[tone]}>{label}</Text>
           {description !== undefined && (
             <Text variant="caption" color="onSurfaceVariant">
@@ -41,6 +43,7 @@ export function ListRow(props: ListRowProps) {
             </Text>
           )}
         </View>
+        {props.valueLeading}
         {value !== undefined && (
           <Text variant="subtitle" color="onSurfaceVariant" style={styles.value}>
             {value}
@@ -97,6 +100,7 @@ const styles = StyleSheet.create({
     columnGap: SPACE.sm,
   },
   labels: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.xs },
+  describedLabels: { flexBasis: 140 },
   value: { flexShrink: 1 },
   error: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
 });

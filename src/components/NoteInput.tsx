@@ -33,6 +33,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE.md, paddingHorizontal: SPACE.lg },
   icon: { paddingTop: SPACE.lg },
   content: { flex: 1 },
-  input: { minHeight: 72, maxHeight: 220, paddingTop: SPACE.lg, paddingBottom: SPACE.md },
+  input: { minHeight: 52, maxHeight: 220, paddingTop: SPACE.lg, paddingBottom: SPACE.lg },
   error: { paddingBottom: SPACE.md },
 });

@@ -16,6 +16,7 @@ type OptionRowProps<Value> = {
 /** A row that shows the chosen option and opens a sheet with all of them. */
 export function OptionRow<Value>({ icon, label, options, value, onChange }: OptionRowProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = options.find((option) => option.value === value);
 
   function handleChange(nextValue: Value) {
     setIsOpen(false);
@@ -27,7 +28,8 @@ export function OptionRow<Value>({ icon, label, options, value, onChange }: Opti
       <ListRow
         icon={icon}
         label={label}
-        value={options.find((option) => option.value === value)?.label}
+        value={selectedOption?.label}
+        valueLeading={selectedOption?.leading}
         onPress={() => setIsOpen(true)}
       />
       <BottomSheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>

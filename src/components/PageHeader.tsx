@@ -17,11 +17,11 @@ export function PageHeader({ title, subtitle, children }: PageHeaderProps) {
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Text role="heading" variant="display" numberOfLines={1} adjustsFontSizeToFit>
+        <Text role="heading" variant="display" scale="fixed" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="subtitle" color="onSurfaceVariant" scale="heading">
+          <Text variant="subtitle" color="onSurfaceVariant" scale="fixed">
             {subtitle}
           </Text>
         )}

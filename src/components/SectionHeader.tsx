@@ -18,14 +18,14 @@ type SectionHeaderProps = {
 export function SectionHeader({ title, color, leading, detail, action }: SectionHeaderProps) {
   return (
     <View style={styles.header}>
-      <View style={styles.heading}>
+      <View style={[styles.heading, detail !== undefined && styles.headingWithDetail]}>
         {leading}
         <Text role="heading" variant="section" color={color} style={styles.title}>
           {title}
         </Text>
       </View>
       {detail !== undefined && (
-        <Text variant="captionStrong" color="onSurfaceVariant" style={styles.title}>
+        <Text variant="captionStrong" color="onSurfaceVariant" style={styles.detail}>
           {detail}
         </Text>
       )}
@@ -53,4 +53,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
   },
   title: { flexShrink: 1 },
+  // A long title leaves space for a short detail on its line.
+  headingWithDetail: { maxWidth: '78%' },
+  detail: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.sm, textAlign: 'right' },
 });

@@ -49,7 +49,7 @@ function computeGoalColors(hex: string, isDark: boolean): GoalColors {
   const baseColor = colord(preset && isDark ? preset.dark : hex).alpha(1);
   const container = colord(palette.surface).mix(baseColor, 0.13).toHex();
   const isLegible = (color: string) =>
-    [container, palette.background].every(
+    [container, palette.background, palette.surface, palette.onPrimary].every(
       (ground) => colord(color).contrast(ground) >= MIN_CONTRAST,
     );
 

@@ -35,4 +35,4 @@ export const TEXT_STYLES = {
 export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** Limits on the system text size. `fixed` is for text inside a ring, a chart or a grid cell. */
-export const MAX_FONT_SCALE = { flowing: 2, heading: 1.4, fixed: 1.2 } as const;
+export const MAX_FONT_SCALE = { flowing: 2, heading: 1.4, fixed: 1.2, tab: 1 } as const;

@@ -18,12 +18,19 @@ export function TitleField(props: TitleFieldProps) {
         ref={ref}
         variant="figure"
         defaultValue={formState.defaultValues?.title}
+        multiline
+        scrollEnabled={false}
         enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
         onChangeText={onChange}
+        style={styles.input}
       />
       <FieldError message={fieldState.error?.message} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ field: { paddingHorizontal: SPACE.xs } });
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: SPACE.xs },
+  input: { paddingVertical: SPACE.sm },
+});

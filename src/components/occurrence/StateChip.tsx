@@ -11,9 +11,9 @@ export function getStateKey({ state, isDue, isScheduled }: Occurrence) {
   return isScheduled ? 'occurrence.optional' : 'occurrence.notScheduled';
 }
 
-type StateChipProps = { occurrence: Occurrence; goalColors: GoalColors };
+type StateChipProps = { occurrence: Occurrence; goalColors: GoalColors; scale?: 'fixed' };
 
-export function StateChip({ occurrence, goalColors }: StateChipProps) {
+export function StateChip({ occurrence, goalColors, scale }: StateChipProps) {
   const { t } = useTranslation();
   const { palette } = useTheme();
   const mutedColors = { background: palette.background, text: palette.onSurfaceVariant };
@@ -26,7 +26,7 @@ export function StateChip({ occurrence, goalColors }: StateChipProps) {
 
   return (
     <View style={[styles.chip, { backgroundColor: background }]}>
-      <Text variant="labelStrong" tint={text} scale="heading">
+      <Text variant="labelStrong" tint={text} scale={scale}>
         {t(getStateKey(occurrence))}
       </Text>
     </View>

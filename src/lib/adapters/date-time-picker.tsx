@@ -1,5 +1,6 @@
-import NativePicker from '@react-native-community/datetimepicker';
-import { Platform } from 'react-native';
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 
 import { getInstant, getLocalDate, getLocalTime } from '@/lib/domain/time-zone';
 import type { DateTimePicker, DateTimePickerProps } from '@/lib/services/date-time-picker';
@@ -12,11 +13,17 @@ function toPickerDate(date: string, time: string): Date {
   return new Date(getInstant(date, time, PICKER_TIME_ZONE));
 }
 
-function NativeDateTimePicker(props: DateTimePickerProps) {
-  const { mode, value, minDate, maxDate, uses24HourClock, onChange, onDismiss } = props;
+function toNativeProps({
+  mode,
+  value,
+  minDate,
+  maxDate,
+  onChange,
+  onDismiss,
+}: DateTimePickerProps) {
   const isDate = mode === 'date';
   const readValue = isDate ? getLocalDate : getLocalTime;
-  const commonProps = {
+  return {
     mode,
     value: isDate ? toPickerDate(value, '12:00') : toPickerDate(DATE_OF_TIME_VALUES, value),
     minimumDate: isDate ? toPickerDate(minDate, '00:00') : undefined,
@@ -26,26 +33,45 @@ function NativeDateTimePicker(props: DateTimePickerProps) {
       onChange(readValue(date.getTime(), PICKER_TIME_ZONE)),
     onDismiss,
   };
+}
 
-  if (Platform.OS === 'android') {
-    return (
-      <NativePicker {...commonProps} is24Hour={uses24HourClock} firstDayOfWeek={props.weekStart} />
-    );
-  }
-  // The Unicode keywords make UIDatePicker follow the hour cycle and the Week start setting.
-  const keywords = `hours=${uses24HourClock ? 'h23' : 'h12'};fw=${props.weekStart ? 'mon' : 'sun'}`;
+// The library's component opens the dialog again, and resets the selection, whenever a callback
+// changes. The imperative call opens it once.
+function AndroidPicker(props: DateTimePickerProps) {
+  const { mode, uses24HourClock, weekStart } = props;
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...toNativeProps(props),
+      is24Hour: uses24HourClock,
+      firstDayOfWeek: weekStart,
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
+
+function IosPicker(props: DateTimePickerProps) {
+  // NSLocale keywords ask UIDatePicker for the device's hour cycle and the Week start setting.
+  const hourCycle = props.uses24HourClock ? 'h23' : 'h12';
+  const firstWeekday = props.weekStart === 1 ? 'mon' : 'sun';
   return (
     <NativePicker
-      {...commonProps}
-      display={isDate ? 'inline' : 'spinner'}
-      locale={`${props.language}@${keywords}`}
+      {...toNativeProps(props)}
+      display={props.mode === 'date' ? 'inline' : 'spinner'}
+      locale={`${props.language}@hours=${hourCycle};fw=${firstWeekday}`}
       accentColor={props.accentColor}
-      style={{ alignSelf: 'center' }}
+      style={styles.picker}
     />
   );
 }
 
-export const deviceDateTimePicker: DateTimePicker = {
-  presentation: Platform.OS === 'android' ? 'dialog' : 'inline',
-  Component: NativeDateTimePicker,
-};
+export const deviceDateTimePicker: DateTimePicker =
+  Platform.OS === 'android'
+    ? { presentation: 'dialog', Component: AndroidPicker }
+    : { presentation: 'inline', Component: IosPicker };
+
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });

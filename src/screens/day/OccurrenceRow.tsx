@@ -126,5 +126,5 @@ const styles = StyleSheet.create({
   },
   // The chip moves under the text when the two do not fit side by side.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.xs },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 92 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 108 },
 });

@@ -64,6 +64,6 @@ export function useOccurrenceCaption(
       spokenText: t('today.streak', { count: streak }),
     });
   }
-  const firstNoteLine = record?.note?.split('\n')[0];
-  return firstNoteLine ? [...parts, { text: firstNoteLine }] : parts;
+  if (record?.note) parts.push({ icon: 'document-text-outline', text: t('common.note') });
+  return parts;
 }

@@ -71,7 +71,7 @@ export function OccurrenceDial({ occurrence, goalColors }: OccurrenceDialProps) 
             </Text>
           )}
           <View style={styles.chip}>
-            <StateChip occurrence={occurrence} goalColors={goalColors} />
+            <StateChip occurrence={occurrence} goalColors={goalColors} scale="fixed" />
           </View>
         </View>
       </ProgressRing>

@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
     columnGap: SPACE.md,
     paddingVertical: SPACE.xs,
   },
-  input: { flexGrow: 1, flexShrink: 1, flexBasis: 120, textAlign: 'right' },
+  input: { flexGrow: 1, flexShrink: 1, flexBasis: 130, textAlign: 'right' },
   error: { paddingBottom: SPACE.md },
 });

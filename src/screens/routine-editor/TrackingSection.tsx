@@ -38,18 +38,21 @@ export function TrackingSection({ isNew }: { isNew: boolean }) {
   return (
     <FormSection>
       <SectionHeader title={t('routines.trackBy')} />
-      <RowGroup>
-        <View style={styles.types}>
-          <SegmentedControl
-            label={t('routines.trackBy')}
-            options={TRACKING_TYPES.map((value) => ({
-              value,
-              label: t(`routines.tracking.${value}`),
-            }))}
-            value={trackingType.value}
-            onChange={changeTrackingType}
-          />
-        </View>
+      <RowGroup
+        header={
+          <View style={styles.types}>
+            <SegmentedControl
+              label={t('routines.trackBy')}
+              options={TRACKING_TYPES.map((value) => ({
+                value,
+                label: t(`routines.tracking.${value}`),
+              }))}
+              value={trackingType.value}
+              onChange={changeTrackingType}
+            />
+          </View>
+        }
+      >
         {trackingType.value === 'duration' && (
           <NumberRow
             name="targetMinutes"
@@ -86,5 +89,5 @@ export function TrackingSection({ isNew }: { isNew: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  types: { padding: SPACE.md },
+  types: { padding: SPACE.md, paddingBottom: SPACE.xs },
 });

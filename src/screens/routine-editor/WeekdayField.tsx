@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { FieldError } from '@/components/FieldError';
 import { Text } from '@/components/Text';
@@ -9,7 +9,11 @@ import { CORNER, createThemedStyles, MIN_TARGET_SIZE, SPACE } from '@/theme';
 
 import { useRoutineField } from './routine-form';
 
+// Seven full targets do not fit in a card on a narrower screen, which gets two rows.
+const MIN_SINGLE_ROW_WIDTH = 360;
+
 export function WeekdayField() {
+  const width = useWindowDimensions().width < MIN_SINGLE_ROW_WIDTH ? '25%' : '14.28%';
   const styles = useStyles();
   const { formatWeekday } = useFormatter();
   const { value: weekdays, onChange, error } = useRoutineField('weekdays');
@@ -33,7 +37,7 @@ export function WeekdayField() {
                     : [...weekdays, weekday],
                 )
               }
-              style={styles.target}
+              style={[styles.target, { width }]}
             >
               <View style={[styles.circle, isSelected && styles.selectedCircle]}>
                 <Text
@@ -55,11 +59,13 @@ export function WeekdayField() {
 
 const useStyles = createThemedStyles((palette) => ({
   field: { paddingBottom: SPACE.sm },
-  // Seven full targets do not fit in a card at 320 dp, so they wrap there.
-  days: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACE.sm },
+  days: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.sm,
+  },
   target: {
-    width: '14.28%',
-    minWidth: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
