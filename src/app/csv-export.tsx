@@ -1,1 +1,1 @@
-export { NotFoundPage as default } from '@/components/NotFoundPage';
+export { CsvExportScreen as default } from '@/screens/csv-export/CsvExportScreen';

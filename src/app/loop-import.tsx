@@ -1,1 +1,1 @@
-export { NotFoundPage as default } from '@/components/NotFoundPage';
+export { LoopImportScreen as default } from '@/screens/loop-import/LoopImportScreen';
