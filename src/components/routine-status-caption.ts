@@ -1,27 +1,41 @@
+import { describePause } from '@/i18n/describe-pause';
 import type { TextTools } from '@/i18n/describe-schedule';
 import type { LocalDate } from '@/lib/domain/dates';
+import { findPause } from '@/lib/domain/inactive-ranges';
 import type { Routine } from '@/lib/domain/routine-schema';
-import { getRoutineStatus, type RoutineStatus } from '@/lib/domain/routine-status';
 
 import type { CaptionPart } from './Caption';
 
-const STATUS_STYLES: Record<RoutineStatus['type'], Omit<CaptionPart, 'text'>> = {
-  paused: { icon: 'pause-circle-outline', color: 'warning' },
-  pausedUntil: { icon: 'pause-circle-outline', color: 'warning' },
-  pausesOn: { icon: 'pause-circle-outline' },
-  startsOn: { icon: 'calendar-outline' },
-  endedOn: { icon: 'flag-outline' },
-  deletedOn: { icon: 'trash-outline' },
-};
+const STATUS_ICONS = {
+  deletedOn: 'trash-outline',
+  endedOn: 'flag-outline',
+  startsOn: 'calendar-outline',
+} as const;
 
-/** Returns "Paused until Mar 14", "Ended Jan 31" and the like, with an icon. */
+/** Returns "Ended Jan 31", "Paused until Mar 14" and the like, or undefined for an active routine. */
 export function getRoutineStatusCaption(
   routine: Routine,
   today: LocalDate,
-  { t, formatter }: TextTools,
+  tools: TextTools,
 ): CaptionPart | undefined {
-  const status = getRoutineStatus(routine, today);
-  if (!status) return undefined;
-  const date = status.date ? formatter.formatNearDate(status.date, 'short', today) : '';
-  return { ...STATUS_STYLES[status.type], text: t(`goals.status.${status.type}`, { date }) };
+  function createCaption(status: keyof typeof STATUS_ICONS, date: LocalDate): CaptionPart {
+    const dateText = tools.formatter.formatNearDate(date, 'short', today);
+    return {
+      icon: STATUS_ICONS[status],
+      text: tools.t(`goals.status.${status}`, { date: dateText }),
+    };
+  }
+
+  const { deletedOn, startDate, endDate } = routine;
+  if (deletedOn !== undefined) return createCaption('deletedOn', deletedOn);
+  if (endDate !== undefined && endDate < today) return createCaption('endedOn', endDate);
+  if (startDate > today) return createCaption('startsOn', startDate);
+
+  const pause = findPause(routine, today);
+  if (!pause) return undefined;
+  return {
+    icon: 'pause-circle-outline',
+    color: pause.startDate <= today ? 'warning' : 'onSurfaceVariant',
+    text: describePause(pause, today, tools),
+  };
 }

@@ -2,21 +2,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import type { DayMark } from '@/lib/domain/day-marks';
 import { SPACE } from '@/theme';
 
 import { DayMarkShape } from './DayMarkShape';
 
-const MARKS = ['done', 'partial', 'skipped', 'missed'] as const;
+const MARKS: DayMark[] = [
+  { type: 'done' },
+  { type: 'partial', ratio: 0.6 },
+  { type: 'skipped' },
+  { type: 'missed' },
+];
 
 export function DayMarkLegend({ color }: { color: string }) {
   const { t } = useTranslation();
   return (
     <View aria-hidden style={styles.legend}>
       {MARKS.map((mark) => (
-        <View key={mark} style={styles.entry}>
+        <View key={mark.type} style={styles.entry}>
           <DayMarkShape mark={mark} color={color} style={styles.shape} />
           <Text variant="label" color="onSurfaceVariant" scale="heading">
-            {t(`stats.mark.${mark}`)}
+            {t(`stats.mark.${mark.type}`)}
           </Text>
         </View>
       ))}

@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { DayMark } from '@/lib/domain/day-marks';
 import { CORNER, createThemedStyles } from '@/theme';
 
-import { useDayMarkStyles } from './use-day-mark-styles';
+import { useDayMarkStyle } from './use-day-mark-style';
 
 type DayMarkShapeProps = {
   mark: DayMark;
@@ -16,10 +16,10 @@ type DayMarkShapeProps = {
 /** Decorative. A done day is solid, a missed day is hollow and a skipped day has a dash. */
 export function DayMarkShape({ mark, color, style }: DayMarkShapeProps) {
   const styles = useStyles();
-  const markStyles = useDayMarkStyles(color);
+  const markStyle = useDayMarkStyle(mark, color);
   return (
-    <View style={[styles.shape, markStyles[mark], style]}>
-      {mark === 'skipped' && <View style={styles.dash} />}
+    <View style={[styles.shape, markStyle, style]}>
+      {mark.type === 'skipped' && <View style={styles.dash} />}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
@@ -23,12 +24,15 @@ import { DayMarkShape } from './DayMarkShape';
 
 const CELL_SIZE = 15;
 const CELL_GAP = 3;
+const NOMINAL_COLUMN_WIDTH = CELL_SIZE + CELL_GAP;
 const LABEL_HEIGHT = 24;
 /** 26 weeks fill the widest phone, so a short history still draws a whole grid. */
 const MIN_DAY_COUNT = 182;
 const VISIBLE_MONTH_COUNT = 6;
 /** A month with fewer columns has no room for its name. */
 const MIN_LABELLED_WEEK_COUNT = 2;
+/** Every third month of an earlier year names the year, so that one is always in view. */
+const MONTHS_WITH_YEAR = ['01', '04', '07', '10'];
 
 type HeatmapProps = {
   history: History;
@@ -38,10 +42,17 @@ type HeatmapProps = {
   onMonthPress: (month: MonthKey) => void;
 };
 
+/** Returns the width nearest to `NOMINAL_COLUMN_WIDTH` at which whole columns fill `listWidth`. */
+function fitColumnWidth(listWidth: number): number {
+  const columnCount = Math.round(listWidth / NOMINAL_COLUMN_WIDTH);
+  return columnCount > 0 ? listWidth / columnCount : NOMINAL_COLUMN_WIDTH;
+}
+
 /** One column for each week. It starts at today and scrolls back through all of `history`. */
 export function Heatmap(props: HeatmapProps) {
   const { history, weekStart } = props;
   const { formatter } = useTextTools();
+  const [columnWidth, setColumnWidth] = useState(NOMINAL_COLUMN_WIDTH);
   const { today } = history;
   const firstDueDate = findFirstDueDate(history) ?? today;
   const firstDate = getEarlierDate(firstDueDate, shiftDate(today, -MIN_DAY_COUNT));
@@ -63,22 +74,24 @@ export function Heatmap(props: HeatmapProps) {
         showsHorizontalScrollIndicator={false}
         initialNumToRender={VISIBLE_MONTH_COUNT}
         windowSize={5}
+        snapToInterval={columnWidth}
+        onLayout={({ nativeEvent }) => setColumnWidth(fitColumnWidth(nativeEvent.layout.width))}
         data={listHeatmapMonths(firstDate, today, weekStart)}
         keyExtractor={({ month }) => month}
-        renderItem={({ item }) => <MonthColumns {...props} {...item} />}
+        renderItem={({ item }) => <MonthColumns {...props} {...item} columnWidth={columnWidth} />}
       />
     </View>
   );
 }
 
-function MonthColumns(props: HeatmapProps & HeatmapMonth) {
+function MonthColumns(props: HeatmapProps & HeatmapMonth & { columnWidth: number }) {
   const { history, color, weekStart, month, weekStartDates } = props;
   const tools = useTextTools();
   const { formatDate } = tools.formatter;
   const period = getMonthPeriod(month);
   const totalsText = describeTotals(getRangeTotals(history, period), tools);
   const isCurrentYear = month.slice(0, 4) === history.today.slice(0, 4);
-  const showsYear = !isCurrentYear && (month.endsWith('-01') || month.endsWith('-07'));
+  const showsYear = !isCurrentYear && MONTHS_WITH_YEAR.includes(month.slice(5));
 
   return (
     <Touchable
@@ -99,7 +112,7 @@ function MonthColumns(props: HeatmapProps & HeatmapMonth) {
       </View>
       <View style={styles.weeks}>
         {weekStartDates.map((weekStartDate) => (
-          <View key={weekStartDate} style={styles.week}>
+          <View key={weekStartDate} style={[styles.week, { width: props.columnWidth }]}>
             {listWeekDates(weekStartDate, weekStart)
               .filter((date) => date <= history.today)
               .map((date) => (
@@ -124,6 +137,6 @@ const styles = StyleSheet.create({
   labelRow: { height: LABEL_HEIGHT },
   label: { position: 'absolute', left: CELL_GAP },
   weeks: { flexDirection: 'row' },
-  week: { gap: CELL_GAP, marginLeft: CELL_GAP },
-  cell: { width: CELL_SIZE, height: CELL_SIZE, borderRadius: 4 },
+  week: { gap: CELL_GAP, paddingLeft: CELL_GAP },
+  cell: { height: CELL_SIZE, borderRadius: 4 },
 });

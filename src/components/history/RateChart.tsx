@@ -19,6 +19,7 @@ const AXIS_LABEL_WIDTH = 44;
 
 /** The first layout that has room for the bars applies. Each fits a 320 dp screen. */
 const LAYOUTS = [
+  { maxBarCount: 4, barWidth: 52, cornerRadius: 10, showsValues: true },
   { maxBarCount: 7, barWidth: 26, cornerRadius: 8, showsValues: true },
   { maxBarCount: 12, barWidth: 15, cornerRadius: 5, showsValues: false },
 ];
@@ -99,7 +100,7 @@ function BarColumn({ bar, layout }: { bar: RateBar; layout: typeof DENSE_LAYOUT 
           {...shape}
           height={BAR_HEIGHT}
           fill={palette.surfaceVariant}
-          fillOpacity={percent === undefined ? 0.4 : 1}
+          fillOpacity={percent === undefined ? 0.5 : 1}
         />
         <AnimatedRect {...shape} fill={color} animatedProps={animatedProps} />
       </Svg>

@@ -34,9 +34,11 @@ export function RateSummary({ totals, goalColors, children }: RateSummaryProps) 
         </Text>
       </ProgressRing>
       <View style={styles.texts}>
-        <Text variant="bodyStrong">{describeDoneCount(totals, tools)}</Text>
+        <Text variant="bodyStrong" scale="heading">
+          {describeDoneCount(totals, tools)}
+        </Text>
         {skippedText !== undefined && (
-          <Text variant="caption" color="onSurfaceVariant">
+          <Text variant="caption" color="onSurfaceVariant" scale="heading">
             {skippedText}
           </Text>
         )}

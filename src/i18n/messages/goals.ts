@@ -16,7 +16,7 @@ export const goals = defineMessages({
     deletedRoutines: 'Deleted routines',
     noRoutines: {
       title: 'No routines yet',
-      message: 'Add one small thing you can do again and again.',
+      message: 'Start with one small, repeatable step.',
     },
     empty: {
       title: 'Create your first goal',
@@ -27,9 +27,6 @@ export const goals = defineMessages({
       message: 'Start a new goal, or bring one back from the archive.',
     },
     status: {
-      paused: 'Paused',
-      pausedUntil: 'Paused until {{date}}',
-      pausesOn: 'Pauses on {{date}}',
       startsOn: 'Starts {{date}}',
       endedOn: 'Ended {{date}}',
       deletedOn: 'Deleted {{date}}',
@@ -47,20 +44,17 @@ export const goals = defineMessages({
     deletedRoutines: '삭제한 루틴',
     noRoutines: {
       title: '아직 루틴이 없어요',
-      message: '꾸준히 할 수 있는 작은 일 하나를 추가해 보세요.',
+      message: '작은 일 하나부터 시작해 보세요.',
     },
     empty: {
       title: '첫 목표를 만들어 보세요',
-      message: '목표를 정하고 그에 맞는 루틴을 모아 보세요.',
+      message: '루틴을 목표별로 모을 수 있어요.',
     },
     allArchived: {
       title: '진행 중인 목표가 없어요',
       message: '새 목표를 만들거나 보관함에서 다시 꺼내 보세요.',
     },
     status: {
-      paused: '쉬는 중',
-      pausedUntil: '{{date}}까지 쉬는 중',
-      pausesOn: '{{date}}부터 쉬어요',
       startsOn: '{{date}} 시작',
       endedOn: '{{date}} 종료',
       deletedOn: '{{date}} 삭제',
@@ -78,20 +72,17 @@ export const goals = defineMessages({
     deletedRoutines: '削除したルーティン',
     noRoutines: {
       title: 'ルーティンはまだありません',
-      message: '続けられる小さなことを、ひとつ追加しましょう。',
+      message: '小さなことから始めましょう。',
     },
     empty: {
       title: '最初の目標を作りましょう',
-      message: '目標を決めて、そのためのルーティンをまとめましょう。',
+      message: 'ルーティンは目標ごとにまとまります。',
     },
     allArchived: {
       title: '進行中の目標はありません',
       message: '新しい目標を作るか、アーカイブから戻しましょう。',
     },
     status: {
-      paused: '休止中',
-      pausedUntil: '{{date}}まで休止中',
-      pausesOn: '{{date}}から休止',
       startsOn: '{{date}}に開始',
       endedOn: '{{date}}に終了',
       deletedOn: '{{date}}に削除',

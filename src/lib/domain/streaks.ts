@@ -8,15 +8,18 @@ import {
 import { memoizeByReference } from './memoize';
 import type { Routine } from './routine-schema';
 
-/** Returns `open` if any routine is open, and `done` if the due ones are all done or skipped. */
-function combineOutcomes(outcomesByRoutine: Outcome[][], dateIndex: number): Outcome {
-  let dayOutcome: Outcome = 'notDue';
-  for (const outcomes of outcomesByRoutine) {
-    const outcome = outcomes[dateIndex];
-    if (outcome === 'open') return 'open';
-    if (outcome !== 'notDue') dayOutcome = 'done';
+/** A day is `open` if any routine is open, and `done` if the due ones are all done or skipped. */
+function listDayOutcomes(routines: Routine[], month: HistoryMonth): Outcome[] {
+  const dayOutcomes = month.dates.map((): Outcome => 'notDue');
+  for (const routine of routines) {
+    // Once every day is open, the remaining routines cannot change the result.
+    if (dayOutcomes.every((outcome) => outcome === 'open')) break;
+    listOutcomes(routine, month).forEach((outcome, index) => {
+      if (outcome === 'open') dayOutcomes[index] = 'open';
+      else if (outcome !== 'notDue' && dayOutcomes[index] === 'notDue') dayOutcomes[index] = 'done';
+    });
   }
-  return dayOutcome;
+  return dayOutcomes;
 }
 
 /**
@@ -44,11 +47,7 @@ const getRoutineRunLister = memoizeByReference((routine: Routine): RunLister =>
 );
 
 const getOverallRunLister = memoizeByReference((routines: Routine[]): RunLister =>
-  memoizeByReference((month) => {
-    const outcomesByRoutine = routines.map((routine) => listOutcomes(routine, month));
-    const dayOutcomes = month.dates.map((_, index) => combineOutcomes(outcomesByRoutine, index));
-    return splitIntoRuns(dayOutcomes, month);
-  }),
+  memoizeByReference((month) => splitIntoRuns(listDayOutcomes(routines, month), month)),
 );
 
 function getRunLister(history: History, routine: Routine | undefined): RunLister {

@@ -11,6 +11,7 @@ import { NavigationBar } from '@/components/NavigationBar';
 import { NotFoundPage } from '@/components/NotFoundPage';
 import { Page, PageScrollView } from '@/components/Page';
 import { Text } from '@/components/Text';
+import { getTitleVariant } from '@/components/title-variant';
 import { useFocusedSelector } from '@/components/use-focused-selector';
 import { formatRate } from '@/i18n/describe-totals';
 import { getGoalHistory } from '@/lib/domain/history';
@@ -52,7 +53,12 @@ export function GoalDetailScreen({ goalId }: { goalId: string }) {
         <View style={styles.header}>
           <View style={styles.titleRow}>
             <GoalBadge icon={goal.icon} color={goal.color} />
-            <Text role="heading" variant="display" scale="fixed" style={styles.title}>
+            <Text
+              role="heading"
+              variant={getTitleVariant(goal.title)}
+              scale="fixed"
+              style={styles.title}
+            >
               {goal.title}
             </Text>
           </View>

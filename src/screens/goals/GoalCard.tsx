@@ -55,10 +55,10 @@ export function GoalCard({ goal, history, routineCount, actions }: GoalCardProps
         <View style={styles.header}>
           <GoalBadge icon={goal.icon} color={goal.color} />
           <View style={styles.titles}>
-            <Text variant="bodyStrong" numberOfLines={3}>
+            <Text variant="bodyStrong" scale="heading" numberOfLines={3}>
               {goal.title}
             </Text>
-            <Text variant="caption" color="onSurfaceVariant">
+            <Text variant="caption" color="onSurfaceVariant" scale="heading">
               {routineCountText}
             </Text>
           </View>

@@ -29,7 +29,7 @@ export function DayOccurrences({ history, date, color }: DayOccurrencesProps) {
               leading={<DayMarkShape mark={mark} color={color} style={styles.mark} />}
               label={routine.title}
               description={describeProgress(record, schedule, tools)}
-              value={tools.t(`stats.mark.${mark}`)}
+              value={tools.t(`stats.mark.${mark.type}`)}
               onPress={() =>
                 router.push({ pathname: '/occurrence', params: { routineId: routine.id, date } })
               }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useDayMarkStyles } from '@/components/history/use-day-mark-styles';
+import { useDayMarkStyle } from '@/components/history/use-day-mark-style';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -22,26 +22,26 @@ type MarkedDayProps = {
 export function MarkedDay({ date, mark, color, isSelected, isDisabled, onPress }: MarkedDayProps) {
   const { t, formatter } = useTextTools();
   const styles = useStyles();
-  const markStyles = useDayMarkStyles(color);
+  const markStyle = useDayMarkStyle(mark, color);
 
   return (
     <Touchable
-      label={`${formatter.formatDate(date, 'full')}, ${t(`stats.mark.${mark}`)}`}
+      label={`${formatter.formatDate(date, 'full')}, ${t(`stats.mark.${mark.type}`)}`}
       aria-selected={isSelected}
       disabled={isDisabled}
       onPress={() => onPress(date)}
       style={styles.target}
     >
       <View style={[styles.frame, isSelected && styles.selectedFrame]}>
-        <View style={[styles.shape, mark !== 'notDue' && markStyles[mark]]}>
+        <View style={[styles.shape, mark.type !== 'notDue' && markStyle]}>
           <Text
             variant="subtitleStrong"
-            color={mark === 'done' ? 'onPrimary' : 'onSurface'}
+            color={mark.type === 'done' ? 'onPrimary' : 'onSurface'}
             scale="fixed"
           >
             {getDayOfMonth(date)}
           </Text>
-          {mark === 'skipped' && (
+          {mark.type === 'skipped' && (
             <View style={styles.dash}>
               <Icon name="remove" size="caption" />
             </View>

@@ -76,7 +76,7 @@ function MonthHistory({ goal, routine, history, initialMonth }: MonthHistoryProp
 
   return (
     <Page kind="stack">
-      <NavigationBar title={(routine ?? goal).title} />
+      <NavigationBar title={(routine ?? goal).title} dismissal="close" />
       <PageScrollView contentContainerStyle={styles.content}>
         <MonthCalendar
           month={month}
@@ -98,9 +98,11 @@ function MonthHistory({ goal, routine, history, initialMonth }: MonthHistoryProp
           <DayMarkLegend color={goal.color} />
         </View>
         {selectedDate === undefined ? (
-          <Text variant="caption" color="onSurfaceVariant" align="center">
-            {t('stats.correctionHint')}
-          </Text>
+          routine?.deletedAt === undefined && (
+            <Text variant="caption" color="onSurfaceVariant" align="center">
+              {t('stats.correctionHint')}
+            </Text>
+          )
         ) : (
           <DayOccurrences history={history} date={selectedDate} color={goal.color} />
         )}

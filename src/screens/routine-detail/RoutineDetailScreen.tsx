@@ -94,9 +94,14 @@ function RoutineDetail({ routine, goal, history }: RoutineDetailProps) {
               totals,
             }))}
           />
+          {routine.repeatType === 'weekly_quota' && (
+            <Text variant="caption" color="onSurfaceVariant">
+              {t('stats.routine.quotaHint')}
+            </Text>
+          )}
         </Card>
         <DayNotes routineId={routine.id} notes={statistics.notes} today={history.today} />
-        {!isDeleted && !goal.archived && <PauseRow routine={routine} />}
+        <PauseRow routine={routine} />
       </PageScrollView>
     </Page>
   );

@@ -1,6 +1,6 @@
 import { FigureTiles } from '@/components/history/FigureTiles';
 import { useTextTools } from '@/components/use-text-tools';
-import type { TextTools } from '@/i18n/describe-schedule';
+import type { Formatter } from '@/i18n/formatter';
 import type { History } from '@/lib/domain/history';
 import type { Routine } from '@/lib/domain/routine-schema';
 import { countConsecutiveWeeksMet } from '@/lib/domain/routine-statistics';
@@ -8,19 +8,19 @@ import { getBestStreak, getCurrentStreak } from '@/lib/domain/streaks';
 import { getQuotaProgress } from '@/lib/domain/weekly-quota';
 
 const MINUTES_PER_HOUR = 60;
+const MAX_EXACT_MINUTES = 10 * MINUTES_PER_HOUR;
 
 type RoutineFiguresProps = { routine: Routine; history: History; totalProgress: number };
 
-/** Returns "45 min" under an hour, and otherwise hours with at most one decimal. */
-function formatTotalTime(minutes: number, { t, formatter }: TextTools): string {
-  if (minutes < MINUTES_PER_HOUR) return formatter.formatDuration(minutes);
-  return t('format.hours', { hours: formatter.formatNumber(minutes / MINUTES_PER_HOUR) });
+/** Returns "1 h 45 min" under `MAX_EXACT_MINUTES`, and whole hours from there on. */
+function formatTotalTime(minutes: number, formatter: Formatter): string {
+  if (minutes < MAX_EXACT_MINUTES) return formatter.formatDuration(minutes);
+  return formatter.formatDuration(minutes - (minutes % MINUTES_PER_HOUR));
 }
 
 export function RoutineFigures({ routine, history, totalProgress }: RoutineFiguresProps) {
-  const tools = useTextTools();
-  const { t } = tools;
-  const { formatNumber } = tools.formatter;
+  const { t, formatter } = useTextTools();
+  const { formatNumber } = formatter;
   const { trackingType, unit } = routine;
   const quota = getQuotaProgress(routine, history.today, history.records);
 
@@ -40,7 +40,7 @@ export function RoutineFigures({ routine, history, totalProgress }: RoutineFigur
               : t(`stats.routine.total.${trackingType}`),
             value:
               trackingType === 'duration'
-                ? formatTotalTime(totalProgress, tools)
+                ? formatTotalTime(totalProgress, formatter)
                 : formatNumber(totalProgress),
           },
         ]}

@@ -4,6 +4,7 @@ import { Caption } from '@/components/Caption';
 import { ProgressRing } from '@/components/ProgressRing';
 import { getRoutineStatusCaption } from '@/components/routine-status-caption';
 import { Text } from '@/components/Text';
+import { getTitleVariant } from '@/components/title-variant';
 import { useTextTools } from '@/components/use-text-tools';
 import { describeRoutine } from '@/i18n/describe-schedule';
 import type { LocalDate } from '@/lib/domain/dates';
@@ -12,9 +13,6 @@ import type { Routine } from '@/lib/domain/routine-schema';
 import { useAppSelector } from '@/store/hooks';
 import { selectWeekStart } from '@/store/selectors';
 import { SPACE, useGoalColors } from '@/theme';
-
-/** A longer title is set in smaller type, so that it does not fill the screen beside the ring. */
-const MAX_LARGE_TITLE_LENGTH = 20;
 
 type RoutineHeaderProps = { routine: Routine; goal: Goal; strength: number; today: LocalDate };
 
@@ -29,14 +27,10 @@ export function RoutineHeader({ routine, goal, strength, today }: RoutineHeaderP
     <View style={styles.header}>
       <View style={styles.row}>
         <View style={styles.titles}>
-          <Text variant="captionStrong" tint={accent} numberOfLines={2}>
+          <Text variant="captionStrong" tint={accent} scale="heading" numberOfLines={2}>
             {goal.title}
           </Text>
-          <Text
-            role="heading"
-            variant={routine.title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'display'}
-            scale="fixed"
-          >
+          <Text role="heading" variant={getTitleVariant(routine.title)} scale="fixed">
             {routine.title}
           </Text>
           <Text variant="subtitle" color="onSurfaceVariant" scale="heading">
@@ -71,7 +65,7 @@ export function RoutineHeader({ routine, goal, strength, today }: RoutineHeaderP
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACE.sm, paddingLeft: SPACE.xs, paddingVertical: SPACE.xs },
+  header: { gap: SPACE.sm, paddingLeft: SPACE.xs, paddingVertical: SPACE.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   titles: { flex: 1, gap: 2 },
   strength: { marginBottom: -SPACE.xs },

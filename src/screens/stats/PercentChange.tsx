@@ -27,7 +27,7 @@ export function PercentChange({ change, unit }: { change: number; unit: PeriodUn
   return (
     <View style={styles.row}>
       <Icon name={icon} size="caption" color={color} />
-      <Text variant="captionStrong" color={color} style={styles.text}>
+      <Text variant="captionStrong" color={color} scale="heading" style={styles.text}>
         {t(`stats.change.${direction}`, { count: Math.abs(change), baseline })}
       </Text>
     </View>

@@ -56,10 +56,11 @@ export function StatsScreen() {
       <PageHeader title={t('common.tabs.stats')} subtitle={describePeriod(period, today, tools)}>
         {!isCurrentPeriod && (
           <Button
-            variant="text"
+            variant="tonal"
             shape="pill"
             label={t('common.today')}
             onPress={() => selectDate(today)}
+            style={styles.todayButton}
           />
         )}
         <IconButton
@@ -127,6 +128,7 @@ function NoRecordsPage() {
 }
 
 const styles = StyleSheet.create({
+  todayButton: { marginRight: 3, paddingHorizontal: SPACE.md },
   units: { paddingHorizontal: GUTTER, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
   content: { gap: SPACE.sm },
 });
