@@ -94,6 +94,16 @@ describe('Goals', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a card follows a tap that was made while the tab was hidden', async () => {
+    await launchApp({ data: buildOneMissedDay(), path: '/goals' });
+
+    await press('Today');
+    await press(/^Stretch,/);
+    await press('Goals');
+
+    expect(screen.getByLabelText(/^Health, 1 routine, this week 100%/)).toBeOnTheScreen();
+  });
+
   test('the Move down action stores the new order', async () => {
     const goals = [buildGoal(), buildGoal({ id: 'home', title: 'Home', sortIndex: 1 })];
     const services = await launchApp({ data: buildData({ goals }), path: '/goals' });
