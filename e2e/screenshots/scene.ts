@@ -6,7 +6,8 @@ import type { AppData } from '@/lib/domain/app-data';
 import type { Language } from '@/lib/domain/settings-schema';
 import { createSampleData } from '@dev/sample-data';
 
-import { openApp, test, TODAY } from '../fixtures';
+import { expect, openApp, test, TODAY } from '../fixtures';
+import { findAccessibilityProblems } from './accessibility';
 import { applyTextScale } from './text-scale';
 
 const VARIANTS = [
@@ -31,7 +32,7 @@ type Scene = {
   height?: number;
 };
 
-/** Writes `screenshots/<name>/<variant>.png` for each variant. */
+/** Writes `screenshots/<name>/<variant>.png` for each variant, and checks its controls. */
 export function defineScene(name: string, scene: Scene) {
   for (const { language, colorScheme, width, textScale } of VARIANTS) {
     const variantName = `${language}-${colorScheme}-${width}${textScale > 1 ? '-large' : ''}`;
@@ -52,6 +53,8 @@ export function defineScene(name: string, scene: Scene) {
           await page.waitForTimeout(TRANSITION_MS);
         }
         await page.screenshot({ path: `screenshots/${name}/${variantName}.png` });
+
+        expect(await findAccessibilityProblems(page)).toEqual([]);
       });
     });
   }
