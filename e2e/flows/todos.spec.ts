@@ -9,23 +9,42 @@ const LONG_PRESS_MS = 700;
 
 async function expectTitles(page: Page, expectedTitles: string[]) {
   const listTitlesFromTop = () =>
-    page.getByRole('checkbox').evaluateAll((checkboxes) =>
-      checkboxes
-        .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
-        .map((checkbox) => checkbox.ariaLabel),
-    );
+    page
+      .getByRole('checkbox')
+      .evaluateAll((checkboxes) =>
+        checkboxes
+          .sort(
+            (first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y,
+          )
+          .map((checkbox) => checkbox.ariaLabel),
+      );
   await expect.poll(listTitlesFromTop).toEqual(expectedTitles);
 }
 
-async function dragRow(page: Page, title: string, move: { x: number; y: number; holdMs: number }) {
-  const row = getControl(page, `Edit ${title}`);
-  await row.hover();
-  const box = (await row.boundingBox())!;
+async function getRowCenter(page: Page, title: string) {
+  const box = (await getControl(page, `Edit ${title}`).boundingBox())!;
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+async function dragRow(page: Page, title: string, offsetY: number) {
+  const { x, y } = await getRowCenter(page, title);
+  await page.mouse.move(x, y);
   await page.mouse.down();
-  await page.waitForTimeout(move.holdMs);
-  const [x, y] = [box.x + box.width / 2 + move.x, box.y + box.height / 2 + move.y];
-  await page.mouse.move(x, y, { steps: 12 });
+  await page.waitForTimeout(LONG_PRESS_MS);
+  await page.mouse.move(x, y + offsetY, { steps: 12 });
   await page.mouse.up();
+}
+
+/** Playwright has no touch swipe, so the events go through the DevTools protocol. */
+async function swipeRowLeft(page: Page, title: string) {
+  const { x, y } = await getRowCenter(page, title);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+  for (const distance of [30, 80, 130, 180]) {
+    const touchPoints = [{ x: x - distance, y }];
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test('a search for MILK shows only Buy milk', async ({ page }) => {
@@ -96,7 +115,7 @@ test('a todo dragged above a timed one becomes the first untimed one', async ({ 
   ];
   await openApp(page, { path: '/todos', data: buildData({ todos }) });
 
-  await dragRow(page, 'B', { x: 0, y: -125, holdMs: LONG_PRESS_MS });
+  await dragRow(page, 'B', -125);
 
   await expectTitles(page, ['Timed', 'B', 'A']);
 });
@@ -105,7 +124,7 @@ test('a swipe moves a todo to tomorrow', async ({ page }) => {
   const todos = [buildTodo({ title: 'Buy milk', date: TODAY })];
   await openApp(page, { path: '/todos', data: buildData({ todos }) });
 
-  await dragRow(page, 'Buy milk', { x: -170, y: 0, holdMs: 0 });
+  await swipeRowLeft(page, 'Buy milk');
   await getControl(page, 'Tomorrow').click();
 
   await expect(getControl(page, 'Friday, January 15, 1 open todo')).toBeVisible();

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
 
@@ -17,6 +17,9 @@ import {
 } from '@test/launch-app';
 import { readStoredData } from '@test/stored-data';
 
+// expo-router's test library installs Reanimated's mock, on which reorderable lists cannot render.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
 const YESTERDAY = '2026-03-09';
 const TOMORROW = '2026-03-11';
 
@@ -27,6 +30,11 @@ function launchTodos(todos: Todo[] = [], path = '/todos') {
 async function readStoredTodos(services: FakeServices): Promise<Todo[]> {
   const data = await readStoredData(services.storage);
   return Object.values(data?.todos ?? {}).flatMap((monthTodos) => Object.values(monthTodos));
+}
+
+async function openLink(href: Href) {
+  act(() => router.navigate(href));
+  await advanceTime(0);
 }
 
 function listCheckboxLabels(): string[] {
@@ -82,6 +90,28 @@ describe('the list', () => {
   });
 });
 
+describe('the section on Today', () => {
+  test('a very full day is shown 15 todos at a time', async () => {
+    const titles = Array.from({ length: 100 }, (_, index) => `Todo ${index}`);
+    await launchTodos(
+      titles.map((title) => buildTodo({ title, date: TODAY })),
+      '/',
+    );
+
+    await press('Show 15 more');
+
+    expect(screen.getAllByLabelText(/^Edit Todo/)).toHaveLength(30);
+  });
+
+  test('the overdue link opens Todos', async () => {
+    await launchTodos([buildTodo({ date: YESTERDAY })], '/');
+
+    await press('1 overdue todo');
+
+    expect(screen.getByText('Move all to today')).toBeOnTheScreen();
+  });
+});
+
 describe('quick entry', () => {
   async function submitTitle(title: string) {
     await typeText('Quick entry', title);
@@ -124,12 +154,21 @@ describe('quick entry', () => {
   test('the add link focuses the field each time it is opened', async () => {
     const focus = jest.spyOn(TextInput.prototype, 'focus').mockClear();
     await launchTodos([], '/todos?add=1');
-    await typeText('Search titles and notes', 'milk');
 
-    act(() => router.navigate('/todos?add=1'));
-    await advanceTime(0);
+    await openLink('/todos?add=1');
 
     expect(focus).toHaveBeenCalledTimes(2);
+  });
+
+  test('the add link leaves a search', async () => {
+    await launchTodos([], '/');
+    await openLink('/todos?add=1');
+    await typeText('Search titles and notes', 'milk');
+    expect(screen.queryByLabelText('Quick entry')).toBeNull();
+
+    await openLink('/todos?add=1');
+
+    expect(screen.getByLabelText('Quick entry')).toBeVisible();
   });
 });
 
@@ -140,7 +179,7 @@ describe('the editor', () => {
     await typeText('Title', 'Renew passport');
     await typeText('Note', 'Bring the old one');
     await press('Add an item');
-    await typeText('Checklist item 1', 'Photo');
+    fireEvent.changeText(screen.getAllByLabelText('Checklist item 1')[0], 'Photo');
     await press('Photo');
     await press('Save');
 
@@ -206,8 +245,7 @@ describe('calendar import', () => {
     const services = await launchImport();
     await press('Import 1 todo');
     await press('Back');
-    act(() => router.navigate('/calendar-import'));
-    await advanceTime(0);
+    await openLink('/calendar-import');
 
     await press('Import');
 

@@ -6,8 +6,8 @@ import type { Todo } from '@/lib/domain/todo-schema';
 
 export const SOURCE_ICONS = { calendar: 'calendar-outline', reminders: 'albums-outline' } as const;
 
-/** The first line of a note, cut to what a row can show. */
-const NOTE_PREVIEW_PATTERN = /^.{1,80}/u;
+/** The first line of a note, limited so that a long one costs no text layout. */
+const NOTE_PREVIEW_PATTERN = /^.{1,200}/u;
 
 type CaptionOptions = { today: LocalDate; showsDate: boolean };
 

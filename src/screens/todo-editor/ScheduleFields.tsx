@@ -6,12 +6,12 @@ import { DateTimeRow } from '@/components/DateTimeRow';
 import { ReminderOffsetRow } from '@/components/form/ReminderOffsetRow';
 import { ListRow } from '@/components/ListRow';
 import { NotificationBanner } from '@/components/NotificationBanner';
-import { useServices } from '@/components/services-context';
 import { Switch } from '@/components/Switch';
+import { useClockValue } from '@/components/use-clock-value';
 import { useTextTools } from '@/components/use-text-tools';
 import { MINUTE_MS } from '@/lib/domain/dates';
 import { DEFAULT_REMINDER_TIME } from '@/lib/domain/limits';
-import { getInstant } from '@/lib/domain/time-zone';
+import { getReminderInstant } from '@/lib/domain/reminder-time';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { requestPermissionIfUndetermined } from '@/store/notification-permission';
 import { selectTimeZone } from '@/store/selectors';
@@ -25,7 +25,6 @@ function useTodoField<Name extends keyof TodoFormValues>(name: Name) {
 /** The date, the time and the reminder of the surrounding form, with the reminder's warnings. */
 export function ScheduleFields() {
   const { t, formatter } = useTextTools();
-  const { clock } = useServices();
   const dispatch = useAppDispatch();
   const timeZone = useAppSelector(selectTimeZone);
   const date = useTodoField('date');
@@ -34,10 +33,11 @@ export function ScheduleFields() {
   const offset = useTodoField('reminderOffsetMin');
   const isDone = useWatch<TodoFormValues, 'done'>({ name: 'done' });
 
-  const fireAt =
-    getInstant(date.value, time.value ?? DEFAULT_REMINDER_TIME, timeZone) -
-    (time.value ? offset.value * MINUTE_MS : 0);
-  const isReminderPast = reminder.value && !isDone && fireAt <= clock.getInstant();
+  const fireAt = time.value
+    ? getReminderInstant(date.value, time.value, offset.value, timeZone)
+    : getReminderInstant(date.value, DEFAULT_REMINDER_TIME, 0, timeZone);
+  const hasPassed = useClockValue((now) => fireAt <= now, MINUTE_MS);
+  const isReminderPast = reminder.value && !isDone && hasPassed;
   const defaultTimeText = t('todos.editor.reminderAt', {
     time: formatter.formatTime(DEFAULT_REMINDER_TIME),
   });

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type TextInput } from 'react-native';
 
 import { DateTimeDialog } from '@/components/DateTimeDialog';
-import { FloatingActionButton } from '@/components/FloatingActionButton';
+import { FAB_SIZE, FloatingActionButton } from '@/components/FloatingActionButton';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
 import type { LocalDate, LocalTime } from '@/lib/domain/dates';
 import { DEFAULT_REMINDER_TIME } from '@/lib/domain/limits';
 import { useAppDispatch } from '@/store/hooks';
 import { addTodo } from '@/store/todos';
-import { createThemedStyles, GUTTER, SPACE } from '@/theme';
+import { createThemedStyles, GUTTER, MIN_TARGET_SIZE, SPACE } from '@/theme';
 
 import { QuickEntryChips } from './QuickEntryChips';
 import { QuickEntryField } from './QuickEntryField';
@@ -78,7 +80,6 @@ export function QuickEntry(props: QuickEntryProps) {
           onDateChange={onDateChange}
           onOpenPicker={setPickerMode}
           onClearTime={() => setTime(undefined)}
-          onClose={stopEditing}
         />
       )}
       <View style={styles.row}>
@@ -88,10 +89,16 @@ export function QuickEntry(props: QuickEntryProps) {
           onSubmit={submitTodo}
           onDismiss={stopEditing}
         />
-        <FloatingActionButton
-          label={t('todos.newTodo')}
-          onPress={() => router.navigate({ pathname: '/todo-editor', params: { date } })}
-        />
+        {showsChips ? (
+          <Touchable label={t('todos.quickEntry.close')} onPress={stopEditing} style={styles.close}>
+            <Icon name="close" size="large" color="onSurfaceVariant" />
+          </Touchable>
+        ) : (
+          <FloatingActionButton
+            label={t('todos.newTodo')}
+            onPress={() => router.navigate({ pathname: '/todo-editor', params: { date } })}
+          />
+        )}
       </View>
       {pickerMode && (
         <DateTimeDialog
@@ -121,6 +128,12 @@ const useStyles = createThemedStyles((palette) => ({
     borderTopWidth: 1,
     borderColor: palette.outline,
     backgroundColor: palette.background,
+  },
+  close: {
+    width: MIN_TARGET_SIZE,
+    height: FAB_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
   hidden: { display: 'none' },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm },

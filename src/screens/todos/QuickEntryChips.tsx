@@ -1,14 +1,13 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useTextTools } from '@/components/use-text-tools';
 import { shiftDate, type LocalDate, type LocalTime } from '@/lib/domain/dates';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
-import { CORNER, createThemedStyles, GUTTER, MIN_TARGET_SIZE, SPACE } from '@/theme';
+import { CORNER, createThemedStyles, MIN_TARGET_SIZE, SPACE } from '@/theme';
 
 type QuickEntryChipsProps = {
   date: LocalDate;
@@ -16,7 +15,6 @@ type QuickEntryChipsProps = {
   onDateChange: (date: LocalDate) => void;
   onOpenPicker: (mode: 'date' | 'time') => void;
   onClearTime: () => void;
-  onClose: () => void;
 };
 
 export function QuickEntryChips(props: QuickEntryChipsProps) {
@@ -30,51 +28,38 @@ export function QuickEntryChips(props: QuickEntryChipsProps) {
     : formatter.formatNearDate(date, 'short', today);
 
   return (
-    <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
-        {presetDates.map((presetDate) => (
-          <Chip
-            key={presetDate}
-            text={formatter.formatRelativeDate(presetDate, today)}
-            isSelected={presetDate === date}
-            onPress={() => onDateChange(presetDate)}
-          />
-        ))}
+    <View style={styles.chips}>
+      {presetDates.map((presetDate) => (
         <Chip
-          icon="calendar-outline"
-          name={t('todos.editor.date')}
-          text={dateText}
-          isSelected={dateText !== undefined}
-          onPress={() => onOpenPicker('date')}
+          key={presetDate}
+          text={formatter.formatRelativeDate(presetDate, today)}
+          isSelected={presetDate === date}
+          onPress={() => onDateChange(presetDate)}
         />
-        {time === undefined ? (
-          <Chip
-            icon="time-outline"
-            name={t('todos.editor.time')}
-            isSelected={false}
-            onPress={() => onOpenPicker('time')}
-          />
-        ) : (
-          <Chip
-            icon="close"
-            name={t('todos.quickEntry.clearTime')}
-            text={formatter.formatTime(time)}
-            isSelected
-            onPress={props.onClearTime}
-          />
-        )}
-      </ScrollView>
-      <IconButton
-        variant="plain"
-        icon="chevron-down"
-        label={t('todos.quickEntry.close')}
-        onPress={props.onClose}
+      ))}
+      <Chip
+        icon="calendar-outline"
+        name={t('todos.editor.date')}
+        text={dateText}
+        isSelected={dateText !== undefined}
+        onPress={() => onOpenPicker('date')}
       />
+      {time === undefined ? (
+        <Chip
+          icon="time-outline"
+          name={t('todos.editor.time')}
+          isSelected={false}
+          onPress={() => onOpenPicker('time')}
+        />
+      ) : (
+        <Chip
+          icon="close"
+          name={t('todos.quickEntry.clearTime')}
+          text={formatter.formatTime(time)}
+          isSelected
+          onPress={props.onClearTime}
+        />
+      )}
     </View>
   );
 }
@@ -111,8 +96,7 @@ function Chip({ icon, name, text, isSelected, onPress }: ChipProps) {
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  bar: { flexDirection: 'row', alignItems: 'center', marginLeft: -GUTTER, paddingRight: 6 },
-  chips: { gap: 6, paddingLeft: GUTTER },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
   chip: {
     flexDirection: 'row',

@@ -62,6 +62,7 @@ export function QuickEntryField({ inputRef, onFocus, onSubmit, onDismiss }: Quic
           defaultValue={restored.text}
           enterKeyHint="done"
           submitBehavior="submit"
+          blurOnSubmit={false}
           onFocus={onFocus}
           onChangeText={handleChangeText}
           // Unlike `onKeyPress`, this does not fire for a return key that confirms a composition.
@@ -99,7 +100,8 @@ const useStyles = createThemedStyles((palette) => ({
     paddingRight: 5,
     borderRadius: CORNER.pill,
     borderWidth: 1,
-    borderColor: palette.outline,
+    // A shadow does not show on the dark theme's cards, so the border separates the pill there.
+    borderColor: palette.surfaceRaised,
     backgroundColor: palette.surface,
     boxShadow: SHADOW.floating,
   },
