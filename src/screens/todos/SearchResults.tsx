@@ -33,6 +33,8 @@ export function SearchResults({ query }: { query: string }) {
       ref={list}
       data={matches}
       keyExtractor={(todo) => todo.id}
+      // A row that is recycled between an open and a done todo would animate its tick.
+      getItemType={(todo) => (todo.done ? 'done' : 'open')}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
