@@ -8,7 +8,13 @@ function openSheet({ page, t }: { page: Page; t: TFunction }) {
   return getText(page, t('reminders.settings.title')).click();
 }
 
-defineScene('notifications-denied-today', { path: '/?notifications=denied' });
+defineScene('notifications-denied-today', {
+  path: '/?notifications=denied',
+  createData: (data) => ({
+    ...data,
+    routines: data.routines.map((routine) => ({ ...routine, reminderEnabled: true })),
+  }),
+});
 defineScene('notifications-denied-settings', { path: '/settings?notifications=denied' });
 defineScene('notifications-denied-sheet', {
   path: '/settings?notifications=denied',

@@ -114,6 +114,18 @@ describe('with notifications denied', () => {
     expect(screen.queryByText(BANNER)).toBeNull();
   });
 
+  test.each(['/routine-editor?id=routine', '/todo-editor?id=milk'])(
+    '%s shows the banner while its reminder is on',
+    async (path) => {
+      const todos = [buildTodo({ id: 'milk', date: '2026-03-11', reminderEnabled: true })];
+      const data = buildData({ routines: [stretch], todos });
+
+      await launchApp({ services: createDeniedServices(), data, path });
+
+      expect(screen.getByText(BANNER)).toBeOnTheScreen();
+    },
+  );
+
   test('Settings shows the banner and the status', async () => {
     await launchApp({ services: createDeniedServices(), path: '/settings' });
 
