@@ -218,6 +218,17 @@ describe('the routine editor', () => {
     },
   );
 
+  test('returns to the goal after deleting a routine from its detail page', async () => {
+    const services = await launchApp({ data: STRETCH_DATA, path: '/goal/goal' });
+    await press(/^Stretch,/);
+    await press('Edit');
+
+    await press('Delete routine');
+    await pressAlertButton(services, 'Keep past records');
+
+    expect(screen).toHavePathname('/goal/goal');
+  });
+
   test.each([
     ['Keep past records', ['2026-03']],
     ['Delete records too', []],

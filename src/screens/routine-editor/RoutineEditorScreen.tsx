@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -60,6 +60,7 @@ function RoutineForm({
   const { alerts } = useServices();
   const dispatch = useAppDispatch();
   const store = useAppStore();
+  const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const weekStart = useAppSelector(selectWeekStart);
   const [goals] = useState(useAppSelector(selectGoals));
@@ -92,6 +93,12 @@ function RoutineForm({
       ],
     });
     return choice && dispatch(deleteRoutine(id, { keepRecords: choice === 'keepRecords' }));
+  }
+
+  /** The page behind the editor may be the deleted routine's own, so this goes further back. */
+  function leaveDeletedRoutine() {
+    const routeNames = navigation.getState()?.routes.map(({ name }) => name) ?? [];
+    router.dismiss(routeNames.at(-2) === 'routine/[id]' ? 2 : 1);
   }
 
   const { form, editor, runAndClose } = useEditorForm({
@@ -130,13 +137,7 @@ function RoutineForm({
               icon="trash-outline"
               tone="destructive"
               label={t('routines.delete')}
-              // The page behind the editor may be the deleted routine's own.
-              onPress={() =>
-                runAndClose(
-                  () => confirmDeletion(routine),
-                  () => router.dismissAll(),
-                )
-              }
+              onPress={() => runAndClose(() => confirmDeletion(routine), leaveDeletedRoutine)}
             />
           </Card>
         )}
