@@ -36,21 +36,40 @@ export const mutationArbitrary: fc.Arbitrary<Mutation> = fc.record({
   ),
 });
 
-/** Returns undefined when the mutated file is refused. Any other error propagates. */
-export function parseMutatedFixture({ path, edit }: Mutation): AppData | undefined {
-  const file = JSON.parse(FIXTURE_TEXT);
-  const parent = path.slice(0, -1).reduce((value, key) => value[key], file);
+function applyMutation(text: string, { path, edit }: Mutation): string {
+  const file = JSON.parse(text);
+  // An earlier mutation may have removed the parent, and this one then changes nothing.
+  const parent = path.slice(0, -1).reduce((value, key) => Object(value[key]), file);
   const key = path.at(-1)!;
 
   if (typeof edit === 'object') parent[key] = edit.value;
   else if (!Array.isArray(parent)) parent[key] = edit === 'remove' ? undefined : [parent[key]];
   else if (edit === 'remove') parent.splice(Number(key), 1);
   else parent.push(parent[Number(key)]);
+  return JSON.stringify(file);
+}
 
+/** Any error other than a refusal propagates. */
+function parseUnlessRefused(text: string): AppData | undefined {
   try {
-    return parseBackupData(JSON.stringify(file));
+    return parseBackupData(text);
   } catch (error) {
     if (error instanceof BackupError) return undefined;
     throw error;
   }
+}
+
+/** Returns undefined when the mutated file is refused. */
+export function parseMutatedFixture(mutation: Mutation): AppData | undefined {
+  return parseUnlessRefused(applyMutation(FIXTURE_TEXT, mutation));
+}
+
+/** Applies each of `mutations` that leaves the file valid, so that one render covers them all. */
+export function combineAcceptedMutations(mutations: Mutation[]): AppData {
+  let text = FIXTURE_TEXT;
+  for (const mutation of mutations) {
+    const mutatedText = applyMutation(text, mutation);
+    if (parseUnlessRefused(mutatedText)) text = mutatedText;
+  }
+  return parseBackupData(text);
 }

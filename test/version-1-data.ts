@@ -2,7 +2,7 @@ import type { DeviceState } from '@/lib/domain/app-data';
 import { buildData, buildGoal, buildRecord, buildRoutine, buildTodo } from '@dev/builders';
 
 /**
- * What test/fixtures/version-1.routy and version-1-storage.json hold: every field of version 1.
+ * What test/fixtures/version-1.routy and version-1-storage.json hold.
  * When the model changes, change this value and never those files.
  */
 export const VERSION_1_DATA = buildData({

@@ -1,10 +1,14 @@
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
+import fc from 'fast-check';
 
 import { redirectSystemPath } from '@/app/+native-intent';
+import { i18n } from '@/i18n';
 import { POINTER_KEY } from '@/lib/storage/stored-format';
 import { buildData, buildGoal, buildRecord, buildRoutine, buildTodo } from '@dev/builders';
 import { createFakeServices, type FakeServices } from '@dev/fakes';
 import { createBackupText } from '@test/backup-files';
+import { combineAcceptedMutations, mutationArbitrary } from '@test/backup-mutations';
 import {
   advanceTime,
   launchApp,
@@ -320,3 +324,30 @@ describe('recovery', () => {
     await expectStoredEntities(services, buildData());
   });
 });
+
+test.each([1, 2, 3, 4])(
+  'every screen renders a file with the mutations of seed %i',
+  async (seed) => {
+    const mutatedData = combineAcceptedMutations(
+      fc.sample(mutationArbitrary, { seed, numRuns: 400 }),
+    );
+    await launchApp({ data: mutatedData });
+    const paths = [
+      ...['/goals', '/todos', '/stats', '/settings'],
+      ...mutatedData.goals.map(({ id }) => `/goal/${id}`),
+      ...mutatedData.routines.map(({ id }) => `/routine/${id}`),
+      '/occurrence?routineId=walk&date=2026-03-10',
+      '/routine-editor?id=walk',
+      '/goal-editor?id=health',
+      '/todo-editor?id=dentist',
+    ];
+
+    for (const path of paths) {
+      act(() => router.replace(path));
+      await advanceTime(0);
+
+      // A render error replaces the navigator with the crash screen.
+      expect(screen.queryByText(i18n.t('common.crash.title'))).not.toBeOnTheScreen();
+    }
+  },
+);
