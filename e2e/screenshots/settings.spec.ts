@@ -40,6 +40,14 @@ defineScene('settings-language', {
   path: '/settings',
   prepare: ({ page, t }) => getControl(page, new RegExp(`^${t('settings.language')}, `)).click(),
 });
+defineScene('restore-checking', {
+  path: '/settings',
+  async prepare({ page, t }) {
+    // A read that never finishes holds the sheet in its first step.
+    await page.evaluate(() => void (File.prototype.arrayBuffer = () => new Promise(() => {})));
+    await chooseBackupFile(getControl(page, t('backup.restore.title')), BACKUP_TEXT);
+  },
+});
 defineScene('restore-preview', {
   path: '/settings',
   prepare: ({ page, t }) =>

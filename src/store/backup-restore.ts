@@ -1,7 +1,5 @@
 import { i18n } from '@/i18n';
-import { createEmptyData, type AppData } from '@/lib/domain/app-data';
-import { EMPTY_BACKUP_STATE } from '@/lib/domain/backup-state';
-import type { LocalDate } from '@/lib/domain/dates';
+import { createEmptyData } from '@/lib/domain/app-data';
 import { BackupError } from '@/lib/import-export/routy/backup-error';
 import { MAX_FILE_SIZE_MB } from '@/lib/import-export/routy/backup-format';
 import { parseBackup, type Backup } from '@/lib/import-export/routy/parse-backup';
@@ -14,9 +12,8 @@ import {
 import type { ReadableFile } from '@/lib/services/file-gateway';
 
 import type { AppThunk } from '.';
-import { requestPermissionIfUndetermined } from './notification-permission';
 import { replaceData, type SaveThunk } from './save';
-import { selectLanguage, selectToday } from './selectors';
+import { selectLanguage } from './selectors';
 import { writeSnapshot } from './snapshots';
 import { toastShown } from './toast-slice';
 
@@ -39,14 +36,6 @@ export function readBackup(
   };
 }
 
-function hasReminders(data: AppData, today: LocalDate): boolean {
-  const todos = Object.values(data.todos).flatMap((monthTodos) => Object.values(monthTodos));
-  return (
-    data.routines.some((routine) => routine.reminderEnabled && !routine.deletedAt) ||
-    todos.some((todo) => todo.reminderEnabled && !todo.done && todo.date >= today)
-  );
-}
-
 /** Replaces all data in one commit. A failure leaves the data as it was. */
 export function restoreBackup({ data }: Backup): AppThunk<Promise<'restored' | RestoreFailure>> {
   return async (dispatch, getState, { services }) => {
@@ -62,9 +51,6 @@ export function restoreBackup({ data }: Backup): AppThunk<Promise<'restored' | R
 
     const t = i18n.getFixedT(selectLanguage(getState()));
     dispatch(toastShown({ message: t('backup.restore.done') }));
-    if (hasReminders(data, selectToday(getState()))) {
-      void dispatch(requestPermissionIfUndetermined());
-    }
     return 'restored';
   };
 }
@@ -74,10 +60,8 @@ export function clearEntities(): SaveThunk {
   return (dispatch, getState) => {
     const { data, session } = getState();
     const emptyData = createEmptyData(session.locale.weekStart);
-    if (session.loadStatus !== 'ready') return dispatch(replaceData(emptyData));
-    // Notification sync needs the reminder state to cancel what is still scheduled.
-    const device = { ...data.device, backups: EMPTY_BACKUP_STATE };
-    return dispatch(replaceData({ ...emptyData, settings: data.settings, device }));
+    const { settings } = session.loadStatus === 'ready' ? data : emptyData;
+    return dispatch(replaceData({ ...emptyData, settings }));
   };
 }
 

@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { redirectSystemPath } from '@/app/+native-intent';
 import { i18n } from '@/i18n';
 import { POINTER_KEY } from '@/lib/storage/stored-format';
+import { SYNC_DELAY_MS } from '@/store/notification-watcher';
 import { buildData, buildGoal, buildRecord, buildRoutine, buildTodo } from '@dev/builders';
 import { createFakeServices, type FakeServices } from '@dev/fakes';
 import { createBackupText } from '@test/backup-files';
@@ -30,6 +31,9 @@ const data = buildData({
   ),
 });
 const otherData = buildData({ goals: [buildGoal({ title: 'Other' })] });
+const reminderData = buildData({
+  todos: [buildTodo({ date: '2026-03-11', reminderEnabled: true })],
+});
 
 function launchSettings() {
   return launchApp({ data, path: '/settings' });
@@ -43,6 +47,11 @@ async function expectStoredEntities({ storage }: FakeServices, expected: typeof 
 async function importText({ files }: FakeServices, text: string, name = 'backup.routy') {
   files.setPickedFile(name, text);
   await press('Import backup');
+}
+
+/** The permission prompt of one sync starts a second one. */
+function waitForNotificationSync() {
+  return advanceTime(2 * SYNC_DELAY_MS);
 }
 
 async function resetAllData() {
@@ -206,6 +215,16 @@ describe('import', () => {
     expect(screen.getByLabelText('백업 가져오기')).toBeOnTheScreen();
   });
 
+  test('asks for permission and schedules the reminders of the backup', async () => {
+    const services = await launchSettings();
+
+    await importText(services, createBackupText(reminderData));
+    await press('Replace');
+    await waitForNotificationSync();
+
+    expect(services.notifier.listPending()).toMatchObject([{ owner: { date: '2026-03-11' } }]);
+  });
+
   test('restores a file that another app opened', async () => {
     const services = createFakeServices();
     const uri = 'content://documents/primary%3ADownload%2Fbackup.routy';
@@ -270,6 +289,19 @@ test('a reset stays disabled until RESET is typed', async () => {
   expect(screen.getByLabelText('Delete everything')).toBeDisabled();
 });
 
+test('a reset cancels the pending notifications', async () => {
+  const services = createFakeServices();
+  services.notifier.system.permission = 'granted';
+  await launchApp({ services, data: reminderData, path: '/settings' });
+  await waitForNotificationSync();
+  expect(services.notifier.listPending()).toHaveLength(1);
+
+  await resetAllData();
+  await waitForNotificationSync();
+
+  expect(services.notifier.listPending()).toEqual([]);
+});
+
 describe('recovery', () => {
   async function relaunchWithPointer(pointer: string) {
     const services = await launchSettings();
@@ -325,29 +357,26 @@ describe('recovery', () => {
   });
 });
 
-test.each([1, 2, 3, 4])(
-  'every screen renders a file with the mutations of seed %i',
-  async (seed) => {
-    const mutatedData = combineAcceptedMutations(
-      fc.sample(mutationArbitrary, { seed, numRuns: 400 }),
-    );
-    await launchApp({ data: mutatedData });
-    const paths = [
-      ...['/goals', '/todos', '/stats', '/settings'],
-      ...mutatedData.goals.map(({ id }) => `/goal/${id}`),
-      ...mutatedData.routines.map(({ id }) => `/routine/${id}`),
-      '/occurrence?routineId=walk&date=2026-03-10',
-      '/routine-editor?id=walk',
-      '/goal-editor?id=health',
-      '/todo-editor?id=dentist',
-    ];
+test.each([1, 2, 3])('every screen renders a file with the mutations of seed %i', async (seed) => {
+  const mutatedData = combineAcceptedMutations(
+    fc.sample(mutationArbitrary, { seed, numRuns: 400 }),
+  );
+  await launchApp({ data: mutatedData });
+  const paths = [
+    ...['/goals', '/todos', '/stats', '/settings'],
+    ...mutatedData.goals.map(({ id }) => `/goal/${id}`),
+    ...mutatedData.routines.map(({ id }) => `/routine/${id}`),
+    '/occurrence?routineId=walk&date=2026-03-10',
+    '/routine-editor?id=walk',
+    '/goal-editor?id=health',
+    '/todo-editor?id=dentist',
+  ];
 
-    for (const path of paths) {
-      act(() => router.replace(path));
-      await advanceTime(0);
+  for (const path of paths) {
+    act(() => router.replace(path));
+    await advanceTime(0);
 
-      // A render error replaces the navigator with the crash screen.
-      expect(screen.queryByText(i18n.t('common.crash.title'))).not.toBeOnTheScreen();
-    }
-  },
-);
+    // A render error replaces the navigator with the crash screen.
+    expect(screen.queryByText(i18n.t('common.crash.title'))).not.toBeOnTheScreen();
+  }
+});

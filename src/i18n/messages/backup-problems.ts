@@ -22,6 +22,12 @@ export const backupProblems = defineMessages({
     missingField: '{{entry}} has no “{{field}}”.',
     duplicateId: '{{entry}} has the same ID as an earlier one.',
     duplicateDay: '{{entry}} is a second record for the same routine and day.',
+    rules: {
+      required: 'It must not be empty.',
+      tooLong: 'It must have {{max, number}} characters or fewer.',
+      outOfRange: 'It must be a whole number from {{min, number}} to {{max, number}}.',
+      format: 'It must be a valid value such as {{example}}.',
+    },
     missingParent: {
       goals: '{{entry}} belongs to a goal that isn’t in the file.',
       routines: '{{entry}} belongs to a routine that isn’t in the file.',
@@ -48,6 +54,12 @@ export const backupProblems = defineMessages({
     missingField: '{{entry}}에 ‘{{field}}’ 값이 없어요.',
     duplicateId: '{{entry}}의 ID가 앞의 항목과 겹쳐요.',
     duplicateDay: '{{entry}}의 루틴과 날짜가 앞의 기록과 겹쳐요.',
+    rules: {
+      required: '비어 있으면 안 돼요.',
+      tooLong: '{{max, number}}자 이내여야 해요.',
+      outOfRange: '{{min, number}}~{{max, number}} 사이의 정수여야 해요.',
+      format: '{{example}} 형식의 올바른 값이어야 해요.',
+    },
     missingParent: {
       goals: '{{entry}}의 목표가 파일에 없어요.',
       routines: '{{entry}}의 루틴이 파일에 없어요.',
@@ -74,6 +86,12 @@ export const backupProblems = defineMessages({
     missingField: '{{entry}}に「{{field}}」がありません。',
     duplicateId: '{{entry}}のIDがほかの項目と重複しています。',
     duplicateDay: '{{entry}}は、ルーティンと日付がほかの記録と重複しています。',
+    rules: {
+      required: '空にはできません。',
+      tooLong: '{{max, number}}文字以内である必要があります。',
+      outOfRange: '{{min, number}}〜{{max, number}}の整数である必要があります。',
+      format: '{{example}}の形式の正しい値である必要があります。',
+    },
     missingParent: {
       goals: '{{entry}}が属する目標がファイルにありません。',
       routines: '{{entry}}が属するルーティンがファイルにありません。',

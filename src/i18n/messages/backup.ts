@@ -48,8 +48,8 @@ export const backup = defineMessages({
     snapshots: {
       title: 'Automatic backups',
       introduction:
-        'These stay on this phone and go when the app is removed. Export a backup to keep a copy somewhere else.',
-      daily: 'Daily',
+        'These are kept inside the app and are deleted with it. Export a backup to keep a copy somewhere else.',
+      daily: 'Daily backups',
       safety: 'Before a restore, import or deletion',
       limit: 'Last {{limit}}',
       emptyTitle: 'No automatic backups yet',
@@ -57,7 +57,6 @@ export const backup = defineMessages({
         'Once you add a goal or a todo, Dayleaf makes one on each day that you open it.',
       listFailed: 'The automatic backups couldn’t be listed.',
       copy: 'Daily copy to a folder',
-      copyDescription: 'Stays even if the app is removed',
       directory: 'Folder',
       copyFailed: 'The daily copy couldn’t be saved to “{{name}}”.',
       chooseDirectory: 'Choose a folder',
@@ -68,6 +67,7 @@ export const backup = defineMessages({
         'This deletes everything below, your reminders and all automatic backups. It can’t be undone.',
       exportFirst: 'Export a backup first',
       prompt: 'Type {{word}} to confirm',
+      placeholder: 'Type here',
       confirm: 'Delete everything',
       done: 'All data was deleted',
       snapshotsRemain: 'Your data was deleted, but some automatic backups remain. Try again.',
@@ -76,7 +76,7 @@ export const backup = defineMessages({
       unreadable: {
         title: 'Your data can’t be opened',
         message:
-          'Nothing has been deleted. Try again or restart the app. If that doesn’t help, restore a backup.',
+          'Dayleaf has left it untouched. Try again or restart the app. If that doesn’t help, restore a backup.',
       },
       newerVersion: {
         title: 'Dayleaf needs an update',
@@ -111,7 +111,7 @@ export const backup = defineMessages({
       saveToDirectory: '폴더에 저장',
       saved: '‘{{name}}’ 폴더에 저장했어요',
       failed: '백업을 내보내지 못했어요. 저장 공간을 확인한 뒤 다시 시도해 주세요.',
-      suggestion: '최근 {{dayCount}}일 동안 이 휴대폰에서 백업을 내보내지 않았어요.',
+      suggestion: '최근 {{dayCount}}일간 내보낸 백업이 없어요.',
       now: '지금 내보내기',
     },
     restore: {
@@ -135,15 +135,14 @@ export const backup = defineMessages({
     snapshots: {
       title: '자동 백업',
       introduction:
-        '자동 백업은 이 휴대폰에만 있고 앱을 삭제하면 함께 사라져요. 다른 곳에 보관하려면 백업을 내보내 주세요.',
-      daily: '매일',
+        '자동 백업은 앱 안에 보관되어 앱을 삭제하면 함께 사라져요. 다른 곳에 보관하려면 백업을 내보내 주세요.',
+      daily: '매일 백업',
       safety: '복원·가져오기·삭제 전',
       limit: '최근 {{limit}}개',
       emptyTitle: '아직 자동 백업이 없어요',
       emptyMessage: '목표나 할 일을 추가하면 앱을 여는 날마다 백업을 만들어요.',
       listFailed: '자동 백업 목록을 불러오지 못했어요.',
       copy: '폴더에 매일 복사',
-      copyDescription: '앱을 삭제해도 남아요',
       directory: '폴더',
       copyFailed: '‘{{name}}’ 폴더에 백업을 복사하지 못했어요.',
       chooseDirectory: '폴더 선택',
@@ -153,6 +152,7 @@ export const backup = defineMessages({
       warning: '아래 데이터와 알림, 자동 백업이 모두 삭제돼요. 되돌릴 수 없어요.',
       exportFirst: '먼저 백업 내보내기',
       prompt: '확인을 위해 {{word}}을 입력해 주세요',
+      placeholder: '여기에 입력',
       confirm: '모두 삭제',
       done: '모든 데이터를 삭제했어요',
       snapshotsRemain: '데이터는 삭제했지만 자동 백업이 일부 남아 있어요. 다시 시도해 주세요.',
@@ -161,7 +161,7 @@ export const backup = defineMessages({
       unreadable: {
         title: '데이터를 열 수 없어요',
         message:
-          '삭제된 데이터는 없어요. 다시 시도하거나 앱을 다시 실행해 보세요. 그래도 안 되면 백업을 복원해 주세요.',
+          '데이터는 건드리지 않았어요. 다시 시도하거나 앱을 다시 실행해 보세요. 그래도 안 되면 백업을 복원해 주세요.',
       },
       newerVersion: {
         title: '업데이트가 필요해요',
@@ -221,15 +221,14 @@ export const backup = defineMessages({
     snapshots: {
       title: '自動バックアップ',
       introduction:
-        '自動バックアップはこの端末だけに保存され、アプリを削除すると消えます。ほかの場所に残すには、バックアップを書き出してください。',
-      daily: '毎日',
-      safety: '復元・読み込み・削除の前',
+        '自動バックアップはアプリ内に保存され、アプリを削除すると消えます。ほかの場所に残すには、バックアップを書き出してください。',
+      daily: '毎日のバックアップ',
+      safety: '復元・取り込み・削除の前',
       limit: '最新{{limit}}件',
       emptyTitle: '自動バックアップはまだありません',
       emptyMessage: '目標やToDoを追加すると、アプリを開いた日ごとに作成します。',
       listFailed: '自動バックアップの一覧を読み込めませんでした。',
       copy: '毎日フォルダにコピー',
-      copyDescription: 'アプリを削除しても残ります',
       directory: 'フォルダ',
       copyFailed: '「{{name}}」にバックアップをコピーできませんでした。',
       chooseDirectory: 'フォルダを選ぶ',
@@ -240,6 +239,7 @@ export const backup = defineMessages({
         '以下のデータとリマインダー、自動バックアップをすべて削除します。この操作は取り消せません。',
       exportFirst: '先にバックアップを書き出す',
       prompt: '確認のため「{{word}}」と入力してください',
+      placeholder: 'ここに入力',
       confirm: 'すべて削除',
       done: 'すべてのデータを削除しました',
       snapshotsRemain:
@@ -249,7 +249,7 @@ export const backup = defineMessages({
       unreadable: {
         title: 'データを開けません',
         message:
-          'データは削除されていません。再試行するか、アプリを再起動してください。直らない場合はバックアップから復元できます。',
+          'データには手を加えていません。再試行するか、アプリを再起動してください。直らない場合はバックアップから復元できます。',
       },
       newerVersion: {
         title: 'アップデートが必要です',

@@ -42,8 +42,8 @@ export const settings = defineMessages({
     pause: 'ルーティンを休止',
     yourData: 'データ',
     otherApps: 'ほかのアプリ',
-    calendarImport: 'カレンダーから読み込む',
-    loopImport: 'Loop Habit Trackerから読み込む',
+    calendarImport: 'カレンダーから取り込む',
+    loopImport: 'Loop Habit Trackerから取り込む',
     csvExport: 'CSVで書き出す',
   },
 });

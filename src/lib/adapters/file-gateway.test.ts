@@ -35,6 +35,15 @@ describe('the file picker', () => {
   });
 });
 
+test('a file that another app opened is read and left where it is', async () => {
+  fileSystemMock.texts.set('content://downloads/7', '물 💧');
+
+  const file = await createDeviceFileGateway().openFile('content://downloads/7');
+
+  expect(decodeText(await file.readBytes())).toBe('물 💧');
+  expect(fileSystemMock.texts.size).toBe(1);
+});
+
 describe('sharing', () => {
   test('passes a cached file, with a MIME type on Android only', async () => {
     await createDeviceFileGateway().shareFile(backupFile);
@@ -87,6 +96,15 @@ describe('the snapshot directory', () => {
 });
 
 if (Platform.OS === 'ios') {
+  test('the copy that iOS puts in Inbox is removed once it is read', async () => {
+    fileSystemMock.texts.set('file:///document/Inbox/a.routy', 'text');
+    const file = await createDeviceFileGateway().openFile('file:///document/Inbox/a.routy');
+
+    await file.readBytes();
+
+    expect(fileSystemMock.texts.size).toBe(0);
+  });
+
   test('iOS has no external storage', () => {
     expect(createDeviceFileGateway().externalStorage).toBeUndefined();
   });

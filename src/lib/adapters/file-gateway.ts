@@ -36,8 +36,18 @@ async function pickFile(): Promise<ReadableFile | undefined> {
 
 async function openFile(uri: string): Promise<ReadableFile> {
   const file = new File(uri);
+
+  async function readBytes() {
+    const bytes = await file.bytes();
+    // iOS delivers a copy in `Inbox`, where it would stay for good, even after a reset.
+    if (Platform.OS === 'ios') {
+      const inboxCopy = new File(Paths.document, 'Inbox', file.name);
+      if (inboxCopy.exists) inboxCopy.delete();
+    }
+    return bytes;
+  }
   // `size` is 0 or null when the provider does not report it.
-  return { name: file.name, size: file.size || undefined, readBytes: () => file.bytes() };
+  return { name: file.name, size: file.size || undefined, readBytes };
 }
 
 async function shareFile({ name, mimeType, text }: TextFile) {

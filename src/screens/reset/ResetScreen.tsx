@@ -59,7 +59,7 @@ export function ResetScreen() {
         <Card>
           <TextField
             label={prompt}
-            placeholder={CONFIRMATION_WORD}
+            placeholder={t('backup.reset.placeholder')}
             autoCapitalize="characters"
             autoCorrect={false}
             returnKeyType="done"

@@ -16,7 +16,6 @@ export function DailyCopySettings() {
       <ListRow
         icon="copy-outline"
         label={t('backup.snapshots.copy')}
-        description={t('backup.snapshots.copyDescription')}
         control={
           <Switch
             label={t('backup.snapshots.copy')}

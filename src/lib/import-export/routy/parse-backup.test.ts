@@ -108,14 +108,16 @@ test.each([
   ['settings.language', 'fr', 'The file has a problem in “settings.language”.'],
   ['goals.1', 7, 'Goal 2 has no “title”.'],
   ['goals.1.id', 'health', 'Goal 2 has the same ID as an earlier one.'],
-  ['goals.0.note', 'a'.repeat(10_001), 'Use 10,000 characters or fewer.'],
-  ['routines.0.targetMinutes', 1441, 'Enter a whole number from 1 to 1,440.'],
+  ['goals.0.note', 'a'.repeat(10_001), 'It must have 10,000 characters or fewer.'],
+  ['routines.0.targetMinutes', 1441, 'It must be a whole number from 1 to 1,440.'],
   ['routines.0.targetMinutes', null, 'Routine 1 has no “targetMinutes”.'],
   ['routines.0.goalId', 'gone', 'Routine 1 belongs to a goal that isn’t in the file.'],
   ['checklistItems.1.id', 'shoes', 'Checklist item 2 has the same ID as an earlier one.'],
   ['checklistItems.2.parentId', 'walk', 'Checklist item 3 belongs to a todo that isn’t'],
   ['records.0.routineId', 'gone', 'Record 1 belongs to a routine that isn’t in the file.'],
   ['records.0.date', '2026-02-30', 'Record 1 has a problem in “date”.'],
+  ['todos.0.date', '10/03/2026', 'It must be a valid value such as 2026-03-10.'],
+  ['exportedAt', '2026-03-10 10:00:00Z', 'such as 2026-03-10T09:30:00Z.'],
   ['todos.0.date', '1999-12-31', 'Use a date from 2000 to 2100.'],
 ])('invalid value %# at %s is refused with its cause', (path, value, expectedCause) => {
   expect(getRefusalCause(replaceValue(path, value))).toContain(expectedCause);
