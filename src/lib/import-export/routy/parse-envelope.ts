@@ -22,7 +22,7 @@ const envelopeSchema = z.object({
 });
 
 /** The top level of a file. The entries of its lists are not yet validated. */
-export type Envelope = z.infer<typeof envelopeSchema>;
+type Envelope = z.infer<typeof envelopeSchema>;
 
 export function parseEnvelope(bytes: Uint8Array): Envelope {
   const root = parseJson(decodeText(bytes));
