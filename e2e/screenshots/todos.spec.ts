@@ -59,6 +59,11 @@ defineScene('todos-month', {
   prepare: ({ page, t }) => getControl(page, t('todos.chooseDate')).click(),
 });
 
+defineScene('todos-on-today', {
+  prepare: ({ page, t }) =>
+    getControl(page, t('todos.overdue.link', { count: 1 })).scrollIntoViewIfNeeded(),
+});
+
 defineScene('todo-editor-new', { path: '/todo-editor' });
 
 defineScene('todo-editor-overdue-reminder', {

@@ -1,5 +1,6 @@
 import type { CalendarEntry } from '@/lib/domain/calendar-import';
-import { todoSchema } from '@/lib/domain/todo-schema';
+import { buildData } from '@dev/builders';
+import { createBackupText, parseBackupData } from '@test/backup-files';
 import { launchStore, TODAY } from '@test/launch-store';
 
 import { importTodos, readCalendar } from './calendar-import';
@@ -62,12 +63,17 @@ test('a 300-character title is cut to 120, with the full title in the note', asy
   expect(todos).toMatchObject([{ title: '💧'.repeat(120), note: `${title}\n\nRoom 2` }]);
 });
 
-test('an event with overlong texts passes the schema that a restore applies', async () => {
-  const event = buildEntry({ title: 'a '.repeat(9000), notes: 'b'.repeat(20_000) });
+test('events with no title or with overlong texts survive a backup', async () => {
+  const todos = await importEntries([
+    buildEntry({ sourceId: 'untitled', title: undefined }),
+    buildEntry({ sourceId: 'overlong', title: 'a '.repeat(9000), notes: 'b'.repeat(20_000) }),
+  ]);
+  const data = buildData({ todos });
 
-  const [todo] = await importEntries([event]);
+  const restoredData = parseBackupData(createBackupText(data));
 
-  expect(todoSchema.safeParse(JSON.parse(JSON.stringify(todo))).success).toBe(true);
+  expect(todos).toHaveLength(2);
+  expect(restoredData.todos).toEqual(data.todos);
 });
 
 test('a reminder without a due date is dated today', async () => {

@@ -1,6 +1,6 @@
 import { router, type Href } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { TextInput } from 'react-native';
+import { DeviceEventEmitter, TextInput } from 'react-native';
 
 import { shiftDate } from '@/lib/domain/dates';
 import type { Todo } from '@/lib/domain/todo-schema';
@@ -16,9 +16,6 @@ import {
   typeText,
 } from '@test/launch-app';
 import { readStoredData } from '@test/stored-data';
-
-// expo-router's test library installs Reanimated's mock, on which reorderable lists cannot render.
-jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
 const YESTERDAY = '2026-03-09';
 const TOMORROW = '2026-03-11';
@@ -158,6 +155,15 @@ describe('quick entry', () => {
     await openLink('/todos?add=1');
 
     expect(focus).toHaveBeenCalledTimes(2);
+  });
+
+  test('hiding the keyboard releases the focus of the field', async () => {
+    await launchTodos();
+    const blur = jest.spyOn(TextInput.prototype, 'blur').mockClear();
+
+    act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+
+    expect(blur).toHaveBeenCalled();
   });
 
   test('the add link leaves a search', async () => {

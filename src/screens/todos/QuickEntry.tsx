@@ -40,7 +40,11 @@ export function QuickEntry(props: QuickEntryProps) {
   const showsChips = isEditing || time !== undefined;
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidHide', () => setIsEditing(false));
+    const subscription = Keyboard.addListener('keyboardDidHide', () => {
+      // Android's back button leaves the input focused, and `focus` would then do nothing.
+      input.current?.blur();
+      setIsEditing(false);
+    });
     return () => subscription.remove();
   }, []);
 
