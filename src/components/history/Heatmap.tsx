@@ -29,6 +29,7 @@ const LABEL_HEIGHT = 24;
 /** 26 weeks fill the widest phone, so a short history still draws a whole grid. */
 const MIN_DAY_COUNT = 182;
 const VISIBLE_MONTH_COUNT = 6;
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 95 };
 /** A month with fewer columns has no room for its name. */
 const MIN_LABELLED_WEEK_COUNT = 2;
 /** Every third month of an earlier year names the year, so that one is always in view. */
@@ -45,7 +46,8 @@ type HeatmapProps = {
 /** Returns the width nearest to `NOMINAL_COLUMN_WIDTH` at which whole columns fill `listWidth`. */
 function fitColumnWidth(listWidth: number): number {
   const columnCount = Math.round(listWidth / NOMINAL_COLUMN_WIDTH);
-  return columnCount > 0 ? listWidth / columnCount : NOMINAL_COLUMN_WIDTH;
+  // The extra dp keeps pixel rounding from showing the edge of one more column.
+  return columnCount > 0 ? (listWidth + 1) / columnCount : NOMINAL_COLUMN_WIDTH;
 }
 
 /** One column for each week. It starts at today and scrolls back through all of `history`. */
@@ -53,6 +55,8 @@ export function Heatmap(props: HeatmapProps) {
   const { history, weekStart } = props;
   const { formatter } = useTextTools();
   const [columnWidth, setColumnWidth] = useState(NOMINAL_COLUMN_WIDTH);
+  // The month before this one is cut by the left edge, which would also cut its name.
+  const [firstVisibleMonth, setFirstVisibleMonth] = useState<MonthKey>('');
   const { today } = history;
   const firstDueDate = findFirstDueDate(history) ?? today;
   const firstDate = getEarlierDate(firstDueDate, shiftDate(today, -MIN_DAY_COUNT));
@@ -74,17 +78,31 @@ export function Heatmap(props: HeatmapProps) {
         showsHorizontalScrollIndicator={false}
         initialNumToRender={VISIBLE_MONTH_COUNT}
         windowSize={5}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setFirstVisibleMonth(viewableItems.at(-1)?.item.month ?? '')
+        }
         snapToInterval={columnWidth}
         onLayout={({ nativeEvent }) => setColumnWidth(fitColumnWidth(nativeEvent.layout.width))}
         data={listHeatmapMonths(firstDate, today, weekStart)}
         keyExtractor={({ month }) => month}
-        renderItem={({ item }) => <MonthColumns {...props} {...item} columnWidth={columnWidth} />}
+        renderItem={({ item }) => (
+          <MonthColumns
+            {...props}
+            {...item}
+            columnWidth={columnWidth}
+            isFullyVisible={item.month >= firstVisibleMonth}
+          />
+        )}
       />
     </View>
   );
 }
 
-function MonthColumns(props: HeatmapProps & HeatmapMonth & { columnWidth: number }) {
+type MonthColumnsProps = HeatmapProps &
+  HeatmapMonth & { columnWidth: number; isFullyVisible: boolean };
+
+function MonthColumns(props: MonthColumnsProps) {
   const { history, color, weekStart, month, weekStartDates } = props;
   const tools = useTextTools();
   const { formatDate } = tools.formatter;
@@ -99,7 +117,7 @@ function MonthColumns(props: HeatmapProps & HeatmapMonth & { columnWidth: number
       onPress={() => props.onMonthPress(month)}
     >
       <View style={styles.labelRow}>
-        {weekStartDates.length >= MIN_LABELLED_WEEK_COUNT && (
+        {props.isFullyVisible && weekStartDates.length >= MIN_LABELLED_WEEK_COUNT && (
           <Text variant="label" color="onSurfaceVariant" scale="fixed" style={styles.label}>
             {showsYear
               ? tools.t('stats.monthWithYear', {
@@ -134,8 +152,8 @@ const styles = StyleSheet.create({
   heatmap: { flexDirection: 'row', gap: SPACE.xs },
   weekdays: { gap: CELL_GAP, paddingTop: LABEL_HEIGHT },
   weekday: { height: CELL_SIZE, alignItems: 'center', justifyContent: 'center' },
-  labelRow: { height: LABEL_HEIGHT },
-  label: { position: 'absolute', left: CELL_GAP },
+  labelRow: { height: LABEL_HEIGHT, overflow: 'hidden' },
+  label: { position: 'absolute', left: CELL_GAP, width: 88 },
   weeks: { flexDirection: 'row' },
   week: { gap: CELL_GAP, paddingLeft: CELL_GAP },
   cell: { height: CELL_SIZE, borderRadius: 4 },

@@ -20,11 +20,11 @@ export const goals = defineMessages({
     },
     empty: {
       title: 'Create your first goal',
-      message: 'A goal gathers the routines that get you there.',
+      message: 'A goal keeps related routines together.',
     },
     allArchived: {
       title: 'No active goals',
-      message: 'Start a new goal, or bring one back from the archive.',
+      message: 'Add one, or restore an archived goal.',
     },
     status: {
       startsOn: 'Starts {{date}}',
@@ -52,7 +52,7 @@ export const goals = defineMessages({
     },
     allArchived: {
       title: '진행 중인 목표가 없어요',
-      message: '새 목표를 만들거나 보관함에서 다시 꺼내 보세요.',
+      message: '새로 만들거나 보관함에서 꺼내 보세요.',
     },
     status: {
       startsOn: '{{date}} 시작',
@@ -80,7 +80,7 @@ export const goals = defineMessages({
     },
     allArchived: {
       title: '進行中の目標はありません',
-      message: '新しい目標を作るか、アーカイブから戻しましょう。',
+      message: 'アーカイブから戻すこともできます。',
     },
     status: {
       startsOn: '{{date}}に開始',

@@ -27,10 +27,10 @@ const STRENGTH_DECAY_FACTOR = 0.5 ** (1 / STRENGTH_HALF_LIFE);
 
 type RoutineDay = { date: LocalDate; outcome: Outcome; record: RoutineRecord | undefined };
 
-export type WeekdayTotals = { weekday: number; totals: Totals };
+type WeekdayTotals = { weekday: number; totals: Totals };
 export type DayNote = { date: LocalDate; note: string };
 
-export type RoutineStatistics = {
+type RoutineStatistics = {
   totals: Totals;
   /** From 0 to 1. */
   strength: number;

@@ -26,7 +26,12 @@ export function ArchivedGoals({ goals }: { goals: Goal[] }) {
         style={styles.toggle}
       >
         <Icon name="archive-outline" size="small" color="onSurfaceVariant" />
-        <Text variant="subtitleStrong" color="onSurfaceVariant" style={styles.title}>
+        <Text
+          variant="subtitleStrong"
+          color="onSurfaceVariant"
+          scale="heading"
+          style={styles.title}
+        >
           {title}
         </Text>
         <Icon

@@ -57,7 +57,10 @@ export function GoalsScreen() {
 
   return (
     <Page kind="tab" toastOffset={FAB_CLEARANCE}>
-      <PageHeader title={t('common.tabs.goals')} subtitle={subtitle} />
+      <PageHeader
+        title={t('common.tabs.goals')}
+        subtitle={activeGoals.length > 0 ? subtitle : undefined}
+      />
       <ReorderableList
         data={activeGoals}
         keyExtractor={(goal) => goal.id}
