@@ -22,6 +22,15 @@ test('one skipped and one completed routine show 100% with 1 skipped for the day
   await expect(getText(page, '1 skipped')).toBeVisible();
 });
 
+test('a tap in the middle of the week chart opens Thursday', async ({ page }) => {
+  await openApp(page, { data: buildData({ routines: [buildRoutine()] }), path: '/stats' });
+
+  await getControl(page, 'Previous week').click();
+  await getControl(page, 'Completion chart').click();
+
+  await expect(getText(page, 'Thursday, January 7')).toBeVisible();
+});
+
 test('the heatmap scrolls back to the first month, which opens as a calendar', async ({ page }) => {
   const data = buildData({
     routines: [buildRoutine({ startDate: '2025-03-10' })],

@@ -120,6 +120,14 @@ defineScene('month-history-goal', {
 });
 
 defineScene('stats-empty', { path: '/stats', createData: () => undefined });
+defineScene('stats-pressed-bar', {
+  path: '/stats',
+  prepare: async ({ page, t }) => {
+    await getControl(page, t('stats.unit.month')).click();
+    await getControl(page, t('stats.chart')).hover({ position: { x: 60, y: 50 } });
+    await page.mouse.down();
+  },
+});
 defineStatsScene('stats-day', 'day');
 defineStatsScene('stats-week', 'week');
 defineStatsScene('stats-month', 'month');

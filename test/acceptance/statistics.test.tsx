@@ -27,7 +27,8 @@ describe('Stats', () => {
     await press('Stats');
     await press('Day');
 
-    expect(screen.getByLabelText('Health, 100% · 1 of 1 done · 1 skipped')).toBeOnTheScreen();
+    // The ring and the goal's row.
+    expect(screen.getAllByText('100%')).toHaveLength(2);
     expect(screen.getByText('1 skipped')).toBeOnTheScreen();
   });
 
@@ -56,11 +57,13 @@ describe('Stats', () => {
     expect(screen.getByLabelText('Next week')).toBeDisabled();
   });
 
-  test('a bar of the previous week opens its day', async () => {
+  test('a screen reader steps to a bar of the previous week and opens its day', async () => {
     await launchApp({ data: buildOneMissedDay(), path: '/stats' });
 
     await press('Previous week');
-    await press(/^Wednesday, March 4,/);
+    await runAccessibilityAction('Completion chart', 'increment');
+    await runAccessibilityAction('Completion chart', 'increment');
+    await runAccessibilityAction('Completion chart', 'activate');
 
     expect(screen.getByText('Wednesday, March 4')).toBeOnTheScreen();
     expect(screen.getByText('100 points below the day before')).toBeOnTheScreen();

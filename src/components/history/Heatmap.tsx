@@ -30,8 +30,6 @@ const LABEL_HEIGHT = 24;
 const MIN_DAY_COUNT = 182;
 const VISIBLE_MONTH_COUNT = 6;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 95 };
-/** A month with fewer columns has no room for its name. */
-const MIN_LABELLED_WEEK_COUNT = 2;
 /** Every third month of an earlier year names the year, so that one is always in view. */
 const MONTHS_WITH_YEAR = ['01', '04', '07', '10'];
 
@@ -117,7 +115,7 @@ function MonthColumns(props: MonthColumnsProps) {
       onPress={() => props.onMonthPress(month)}
     >
       <View style={styles.labelRow}>
-        {props.isFullyVisible && weekStartDates.length >= MIN_LABELLED_WEEK_COUNT && (
+        {props.isFullyVisible && (
           <Text variant="label" color="onSurfaceVariant" scale="fixed" style={styles.label}>
             {showsYear
               ? tools.t('stats.monthWithYear', {
@@ -131,16 +129,14 @@ function MonthColumns(props: MonthColumnsProps) {
       <View style={styles.weeks}>
         {weekStartDates.map((weekStartDate) => (
           <View key={weekStartDate} style={[styles.week, { width: props.columnWidth }]}>
-            {listWeekDates(weekStartDate, weekStart)
-              .filter((date) => date <= history.today)
-              .map((date) => (
-                <DayMarkShape
-                  key={date}
-                  mark={getDayMark(history, date)}
-                  color={color}
-                  style={styles.cell}
-                />
-              ))}
+            {listWeekDates(weekStartDate, weekStart).map((date) => (
+              <DayMarkShape
+                key={date}
+                mark={getDayMark(history, date)}
+                color={color}
+                style={styles.cell}
+              />
+            ))}
           </View>
         ))}
       </View>

@@ -4,9 +4,9 @@ import Svg, { Rect } from 'react-native-svg';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { useAnimatedValue } from '@/components/use-animated-value';
 import { useTextTools } from '@/components/use-text-tools';
+import type { TextTools } from '@/i18n/describe-schedule';
 import { describeTotals } from '@/i18n/describe-totals';
 import type { Totals } from '@/lib/domain/occurrences';
 import { getCompletionPercent } from '@/lib/domain/statistics';
@@ -34,39 +34,36 @@ export type RateBar = {
   totals: Totals;
   color?: string;
   isCurrent?: boolean;
-  /** A future bar is an empty track, which a screen reader passes over. */
+  /** A future bar is an empty track without a value. */
   isFuture?: boolean;
-  onPress?: () => void;
 };
 
+/** Returns "Monday, 86% · 6 of 7 done". */
+export function describeBar(bar: RateBar, tools: TextTools): string {
+  return `${bar.name}, ${describeTotals(bar.totals, tools)}`;
+}
+
+type RateChartProps = { bars: RateBar[]; highlightedIndex?: number };
+
 /** Completion rates from 0 to 100%, as vertical bars. */
-export function RateChart({ bars }: { bars: RateBar[] }) {
+export function RateChart({ bars, highlightedIndex }: RateChartProps) {
   const tools = useTextTools();
   const layout = LAYOUTS.find(({ maxBarCount }) => bars.length <= maxBarCount) ?? DENSE_LAYOUT;
 
   return (
     <View style={styles.chart}>
-      {bars.map((bar, index) => {
-        const label = `${bar.name}, ${describeTotals(bar.totals, tools)}`;
-        const column = <BarColumn bar={bar} layout={layout} />;
+      {bars.map((bar, index) => (
         // The index is the key, so that a bar animates to the next period's value.
-        return bar.onPress && !bar.isFuture ? (
-          <Touchable key={index} label={label} onPress={bar.onPress} style={styles.column}>
-            {column}
-          </Touchable>
-        ) : (
-          <View
-            key={index}
-            accessible
-            role="img"
-            aria-label={label}
-            aria-hidden={bar.isFuture}
-            style={styles.column}
-          >
-            {column}
-          </View>
-        );
-      })}
+        <View
+          key={index}
+          accessible
+          role="img"
+          aria-label={describeBar(bar, tools)}
+          style={[styles.column, index !== (highlightedIndex ?? index) && styles.dimmed]}
+        >
+          <BarColumn bar={bar} layout={layout} />
+        </View>
+      ))}
     </View>
   );
 }
@@ -122,9 +119,10 @@ function BarColumn({ bar, layout }: { bar: RateBar; layout: typeof DENSE_LAYOUT 
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', marginHorizontal: -SPACE.xs },
+  chart: { flexDirection: 'row' },
   column: { flex: 1, minWidth: 0, alignItems: 'center', gap: SPACE.xs },
+  dimmed: { opacity: 0.4 },
   hidden: { opacity: 0 },
-  // A label can be wider than its column, and must not take the taps of the next column.
-  axisLabel: { width: AXIS_LABEL_WIDTH, alignItems: 'center', pointerEvents: 'none' },
+  // A label can be wider than its column.
+  axisLabel: { width: AXIS_LABEL_WIDTH, alignItems: 'center' },
 });

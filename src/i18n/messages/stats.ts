@@ -8,6 +8,7 @@ export const stats = defineMessages({
     allSkipped: 'All skipped',
     doneCount: '{{done}} of {{total}} done',
     skippedCount: '{{skipped}} skipped',
+    chart: 'Completion chart',
     period: 'Period',
     unit: { day: 'Day', week: 'Week', month: 'Month', year: 'Year' },
     previous: {
@@ -73,6 +74,7 @@ export const stats = defineMessages({
     allSkipped: '모두 건너뜀',
     doneCount: '{{total}}회 중 {{done}}회 완료',
     skippedCount: '{{skipped}}회 건너뜀',
+    chart: '완료율 차트',
     period: '기간',
     unit: { day: '일', week: '주', month: '월', year: '년' },
     previous: { day: '이전 날', week: '이전 주', month: '이전 달', year: '이전 해' },
@@ -126,6 +128,7 @@ export const stats = defineMessages({
     allSkipped: 'すべてスキップ',
     doneCount: '{{total}}回中{{done}}回完了',
     skippedCount: 'スキップ{{skipped}}回',
+    chart: '達成率のグラフ',
     period: '期間',
     unit: { day: '日', week: '週', month: '月', year: '年' },
     previous: { day: '前の日', week: '前の週', month: '前の月', year: '前の年' },

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { RateChart, type RateBar } from '@/components/history/RateChart';
 import { RateSummary } from '@/components/history/RateSummary';
 import { useTextTools } from '@/components/use-text-tools';
 import type { Formatter } from '@/i18n/formatter';
@@ -15,6 +14,7 @@ import { getGoalColors } from '@/theme/goal-colors';
 
 import { describePeriod } from './describe-period';
 import { PercentChange } from './PercentChange';
+import { PressableRateChart, type PressableBar } from './PressableRateChart';
 
 const LABELLED_DAYS_OF_MONTH = [1, 8, 15, 22, 29];
 
@@ -39,7 +39,7 @@ export function PeriodCard({ period, statistics, today, onSubPeriodPress }: Peri
   const { isDark } = useTheme();
   const { totals, percentChange, subPeriods, goalTotals } = statistics;
 
-  const bars: RateBar[] =
+  const bars: PressableBar[] =
     period.unit === 'day'
       ? goalTotals.map(({ goal, totals: barTotals }) => ({
           name: goal.title,
@@ -62,7 +62,7 @@ export function PeriodCard({ period, statistics, today, onSubPeriodPress }: Peri
       <RateSummary totals={totals}>
         {percentChange !== undefined && <PercentChange change={percentChange} unit={period.unit} />}
       </RateSummary>
-      {bars.length > 0 && <RateChart key={period.unit} bars={bars} />}
+      {bars.length > 0 && <PressableRateChart key={period.unit} bars={bars} />}
     </Card>
   );
 }
