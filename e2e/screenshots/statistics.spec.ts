@@ -8,7 +8,7 @@ import { GOAL_COLORS } from '@/theme/goal-colors';
 import { buildData, buildGoal, buildRecord, buildRoutine } from '@dev/builders';
 import { createRandom } from '@dev/random';
 
-import { getControl, TODAY } from '../fixtures';
+import { getControl, getText, TODAY } from '../fixtures';
 import { defineScene } from './scene';
 
 const LONG_TITLE = 'Practise the cello slowly with a metronome before breakfast';
@@ -116,7 +116,7 @@ defineScene('routine-detail-full', { path: '/routine/routine0', createData: crea
 defineScene('month-history-routine', { path: '/month-history?routineId=water&month=2026-12' });
 defineScene('month-history-goal', {
   path: '/month-history?goalId=health',
-  prepare: ({ page }) => page.getByText('12', { exact: true }).click(),
+  prepare: ({ page }) => getText(page, '12').click(),
 });
 
 defineScene('stats-empty', { path: '/stats', createData: () => undefined });

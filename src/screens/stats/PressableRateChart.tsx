@@ -84,7 +84,7 @@ const useStyles = createThemedStyles((palette) => ({
   content: { pointerEvents: 'none' },
   tooltip: {
     position: 'absolute',
-    top: -36,
+    top: -28,
     alignSelf: 'center',
     maxWidth: '100%',
     paddingHorizontal: SPACE.md,
