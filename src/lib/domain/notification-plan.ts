@@ -37,7 +37,7 @@ export type PlannedNotification = {
   actions: NotificationAction[];
 };
 
-export type PlanContext = {
+type PlanContext = {
   now: number;
   today: LocalDate;
   timeZone: string;
