@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { GUTTER, SPACE } from '@/theme';
+import { GUTTER, MIN_TARGET_SIZE, SPACE } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { closePage } from './navigation';
 import { Text } from './Text';
+
+const PILL_SIDE_WIDTH = 76;
 
 type NavigationBarProps = {
   title?: string;
@@ -18,9 +20,12 @@ type NavigationBarProps = {
 /** The top bar of a pushed page or a modal. */
 export function NavigationBar({ title, dismissal = 'back', children }: NavigationBarProps) {
   const { t } = useTranslation();
+  // Equal sides keep the title centred.
+  const sideStyle = [styles.side, { flexBasis: children ? PILL_SIDE_WIDTH : MIN_TARGET_SIZE }];
+
   return (
     <View style={styles.bar}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         <IconButton
           icon={dismissal === 'back' ? 'chevron-back' : 'close'}
           label={t(`common.${dismissal}`)}
@@ -39,7 +44,7 @@ export function NavigationBar({ title, dismissal = 'back', children }: Navigatio
           {title}
         </Text>
       )}
-      <View style={[styles.side, styles.end]}>{children}</View>
+      <View style={[sideStyle, styles.end]}>{children}</View>
     </View>
   );
 }
@@ -53,7 +58,7 @@ const styles = StyleSheet.create({
     paddingRight: GUTTER,
     paddingVertical: SPACE.xs,
   },
-  side: { flexDirection: 'row', flexGrow: 1, flexShrink: 0, minWidth: 68 },
+  side: { flexDirection: 'row', flexGrow: 1, flexShrink: 0 },
   end: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });
