@@ -60,13 +60,15 @@ export function SwipeRow({ actions, children }: SwipeRowProps) {
       onSwipeableClose={() => setIsRevealed(false)}
       childrenContainerStyle={styles.content}
     >
-      {children}
+      {/* The release of a swipe must not also press the row. */}
+      <View style={isRevealed && styles.inert}>{children}</View>
     </ReanimatedSwipeable>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
   content: { backgroundColor: palette.surface },
+  inert: { pointerEvents: 'none' },
   slot: { width: 80, backgroundColor: palette.primaryContainer },
   destructiveSlot: { backgroundColor: palette.errorContainer },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.xs / 2 },

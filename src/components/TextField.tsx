@@ -8,10 +8,12 @@ import { MAX_FONT_SCALE, MIN_TARGET_SIZE, TEXT_STYLES, useTheme } from '@/theme'
 type TextFieldProps = Omit<TextInputProps, 'maxLength'> & {
   label: string;
   variant?: 'body' | 'bodyStrong' | 'figure';
+  /** Limits the text size of a single-line field whose placeholder would be cut off. */
+  scale?: 'fixed';
   ref?: Ref<TextInput>;
 };
 
-export function TextField({ label, variant = 'body', style, ...rest }: TextFieldProps) {
+export function TextField({ label, variant = 'body', scale, style, ...rest }: TextFieldProps) {
   const { palette } = useTheme();
   // A line height moves the text of a single-line iOS field off centre.
   const { fontFamily, fontSize } = TEXT_STYLES[variant];
@@ -22,7 +24,9 @@ export function TextField({ label, variant = 'body', style, ...rest }: TextField
       aria-label={label}
       placeholderTextColor={palette.onSurfaceVariant}
       cursorColor={palette.primary}
-      maxFontSizeMultiplier={MAX_FONT_SCALE[variant === 'figure' ? 'heading' : 'flowing']}
+      maxFontSizeMultiplier={
+        MAX_FONT_SCALE[scale ?? (variant === 'figure' ? 'heading' : 'flowing')]
+      }
       style={[styles.input, { fontFamily, fontSize, color: palette.onSurface }, style]}
     />
   );

@@ -51,15 +51,18 @@ export function ChecklistItemRow(props: ChecklistItemRowProps) {
           label={label}
           defaultValue={initialText}
           autoFocus={props.autoFocus}
+          multiline
+          scrollEnabled={false}
           enterKeyHint="next"
           submitBehavior="submit"
+          blurOnSubmit
           onChangeText={(text) => onChange({ ...item, text })}
           onSubmitEditing={item.text.trim() ? props.onSubmit : Keyboard.dismiss}
           style={styles.input}
         />
         {props.hasCheckbox && (
           <Checkbox
-            label={item.text || label}
+            label={item.text || `${t('common.done')}: ${label}`}
             isChecked={item.done}
             onChange={(done) => onChange({ ...item, done })}
           />
@@ -86,6 +89,6 @@ const useStyles = createThemedStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  input: { flex: 1 },
+  input: { flex: 1, paddingVertical: SPACE.md },
   error: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
 }));

@@ -21,7 +21,7 @@ export function TitleField(props: TitleFieldProps) {
         multiline
         scrollEnabled={false}
         enterKeyHint="done"
-        submitBehavior="blurAndSubmit"
+        blurOnSubmit
         onChangeText={onChange}
         style={styles.input}
       />

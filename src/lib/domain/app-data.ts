@@ -77,5 +77,5 @@ export function listRoutineRecords(
 }
 
 export function findTodo(todos: TodosByMonth, id: string): Todo | undefined {
-  return Object.values(todos).find((monthTodos) => id in monthTodos)?.[id];
+  return Object.values(todos).find((monthTodos) => Object.hasOwn(monthTodos, id))?.[id];
 }

@@ -33,11 +33,11 @@ export function createTextSchema(maxLength: number) {
     .refine(isWithinLimit, describeViolation({ rule: 'tooLong', max: maxLength }));
 }
 
+/** One line of text. A pasted line break becomes a space. */
 export function createRequiredTextSchema(maxLength: number) {
-  return createTextSchema(maxLength).refine(
-    (text) => text !== '',
-    describeViolation({ rule: 'required' }),
-  );
+  return createTextSchema(maxLength)
+    .overwrite((text) => text.replace(/[\r\n]+/g, ' '))
+    .refine((text) => text !== '', describeViolation({ rule: 'required' }));
 }
 
 /** Gives one message that names the range for every invalid value, NaN included. */

@@ -43,6 +43,10 @@ test('every invalid field of a routine is reported at once', () => {
   expect(paths?.sort()).toEqual(['targetCount', 'title', 'weekdays']);
 });
 
+test('a line break pasted into a title becomes a space', () => {
+  expect(goalSchema.parse(buildGoal({ title: 'Eat\r\nwell' })).title).toBe('Eat well');
+});
+
 test('full-width digits are read as a number', () => {
   expect(parseWholeNumber('１２')).toBe(12);
 });

@@ -26,6 +26,7 @@ export function TextRow({ name, icon, label, placeholder }: TextRowProps) {
         <Icon name={icon} color="primary" />
         <Text aria-hidden>{label}</Text>
         <TextField
+          scale="fixed"
           label={label}
           placeholder={placeholder}
           defaultValue={initialValue}

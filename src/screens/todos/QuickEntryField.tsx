@@ -55,6 +55,7 @@ export function QuickEntryField({ inputRef, onFocus, onSubmit, onDismiss }: Quic
       <FieldError message={error} style={styles.error} />
       <View style={styles.pill}>
         <TextField
+          scale="fixed"
           key={restored.key}
           ref={inputRef}
           label={t('todos.quickEntry.label')}

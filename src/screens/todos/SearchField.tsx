@@ -28,6 +28,7 @@ export function SearchField({ query, onChange }: SearchFieldProps) {
     <View style={styles.field}>
       <Icon name="search" size="small" color="onSurfaceVariant" />
       <TextField
+        scale="fixed"
         ref={input}
         role="searchbox"
         label={t('todos.search.label')}
