@@ -14,7 +14,7 @@ function createSampleEntries(today: LocalDate): CalendarEntry[] {
     // The sample data holds this event as a todo, so it shows there as already imported.
     { ...createEvent('Dentist', 0, '14:30'), sourceId: 'sample-dentist' },
     { ...createEvent('Team lunch', 1, '12:30'), notes: 'The noodle place by the station' },
-    createEvent('Mina’s birthday', 3),
+    createEvent('Birthday dinner', 3),
     createEvent('Piano lesson', 4, '18:00'),
     createEvent('Piano lesson', 11, '18:00'),
     { source: 'reminders', sourceId: 'library', title: 'Return the library books' },

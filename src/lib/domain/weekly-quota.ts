@@ -1,5 +1,5 @@
 import { findRecord, type RecordsByMonth } from './app-data';
-import { DAYS_PER_WEEK, listWeekDates, type LocalDate } from './dates';
+import { DAYS_PER_WEEK, getWeekday, listWeekDates, shiftDate, type LocalDate } from './dates';
 import { isRecordResolved } from './records';
 import type { Routine } from './routine-schema';
 import { getScheduleOn, isRoutineScheduled } from './schedule';
@@ -34,9 +34,16 @@ export function isQuotaDayRequired(
   records: RecordsByMonth,
 ): boolean {
   const { timesPerWeek = 0, weekStart = 0 } = getScheduleOn(routine, date);
-  const earlierDates = listWeekDates(date, weekStart).filter((weekDate) => weekDate < date);
+  const earlierDayCount = (getWeekday(date) - weekStart + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const remainingDayCount = DAYS_PER_WEEK - earlierDayCount;
+  if (timesPerWeek < remainingDayCount) return false;
+
+  const earlierDates: LocalDate[] = [];
+  for (let offset = -earlierDayCount; offset < 0; offset++) {
+    earlierDates.push(shiftDate(date, offset));
+  }
   const remainingQuota = timesPerWeek - countResolvedDates(routine, earlierDates, records);
-  if (remainingQuota < DAYS_PER_WEEK - earlierDates.length) return false;
+  if (remainingQuota < remainingDayCount) return false;
 
   return earlierDates.every((earlierDate) => {
     const schedule = getScheduleOn(routine, earlierDate);
