@@ -33,7 +33,7 @@ const LOOP_CONTENTS = buildLoopContents([
   },
   {
     ...NUMERICAL,
-    Name: 'Coffee before noon, and never more than two cups on any working day',
+    Name: 'Coffee before noon and never more than two cups on any working day',
     'Target Type': 'AT_MOST',
     'Target Value': '2',
     checkmarks: listCheckmarks(58, '2000'),

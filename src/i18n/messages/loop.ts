@@ -41,7 +41,7 @@ export const loop = defineMessages({
       perPeriod: 'Target over several days: any amount counts as done and goes in the note.',
       fractions: 'Has decimals: exact amounts go in each day’s note.',
       largeAmounts: 'Too large for a counter: amounts go in each day’s note.',
-      frequency: 'Closest schedule to Loop’s {{timesCount}} in {{dayCount}} days.',
+      frequency: 'Closest schedule to Loop’s {{timesCount}}× in {{dayCount}} days.',
       startsToday: 'Scheduled from today, so no earlier day counts as missed.',
       shortenedText: 'Text that is too long is shortened.',
     },

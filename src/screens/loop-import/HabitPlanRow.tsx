@@ -53,7 +53,7 @@ export function HabitPlanRow({ habitPlan }: { habitPlan: HabitPlan }) {
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   approximation: { flexDirection: 'row', gap: SPACE.xs, marginTop: SPACE.xs },
   icon: { paddingTop: 2 },
   approximationText: { flex: 1 },

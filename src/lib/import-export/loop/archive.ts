@@ -3,7 +3,7 @@ import { unzipSync, type UnzipFileFilter } from 'fflate';
 import { LoopImportError } from './loop-error';
 
 /** The limit on the zip, and on the sum of its unpacked files. */
-export const MAX_ARCHIVE_BYTES = 100 * 1024 * 1024;
+export const MAX_ARCHIVE_BYTES = 100_000_000;
 
 const HABITS_PATH_PATTERN = /(^|\/)Habits\.csv$/;
 // Loop strips non-Latin characters from the name, so a directory can be just `004`.

@@ -89,7 +89,7 @@ describe('a file is refused', () => {
   });
 
   test('unread when it is over 100 MB', async () => {
-    const file = { name: 'video.mp4', size: 101 * 1024 * 1024, readBytes: jest.fn() };
+    const file = { name: 'video.mp4', size: 101_000_000, readBytes: jest.fn() };
 
     expect(await getProblem(readLoopExport(file))).toEqual({ type: 'tooLarge' });
     expect(file.readBytes).not.toHaveBeenCalled();
@@ -101,7 +101,7 @@ describe('a file is refused', () => {
     const randomBytes = Uint8Array.from({ length: 150_000 }, () => random() * 256);
     const bytes = Buffer.from(zipContents({ 'Scores.csv': randomBytes, ...FIXTURE }));
     const unpackedSizeOffset = bytes.indexOf('PK\u0001\u0002\u0014') + 24;
-    bytes.writeUInt32LE(101 * 1024 * 1024, unpackedSizeOffset);
+    bytes.writeUInt32LE(101_000_000, unpackedSizeOffset);
 
     expect(await getProblem(readLoopExport(createReadableFile(bytes)))).toEqual({
       type: 'tooLarge',
