@@ -62,5 +62,11 @@ const styles = StyleSheet.create({
     columnGap: SPACE.md,
   },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: SPACE.md },
-  action: { minHeight: 44, minWidth: 44, flexShrink: 1, justifyContent: 'center' },
+  action: {
+    minHeight: 44,
+    minWidth: 44,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingVertical: SPACE.sm,
+  },
 });

@@ -10,7 +10,7 @@ import type { Formatter } from './formatter';
 export type TextTools = { t: TFunction; formatter: Formatter };
 
 /** Returns "Every day", "Mon, Wed" and the like. */
-export function describeRepeat(schedule: Schedule, weekStart: WeekStart, tools: TextTools): string {
+function describeRepeat(schedule: Schedule, weekStart: WeekStart, tools: TextTools): string {
   const { t, formatter } = tools;
   switch (schedule.repeatType) {
     case 'daily':

@@ -1,4 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { i18n } from '@/i18n';
 import { createEmptyData, type AppData } from '@/lib/domain/app-data';
@@ -29,8 +30,13 @@ export function createPersistence(services: Services, store: StoreAccess): Persi
       committedData = data;
     },
     rollBack() {
+      // A failure of the device's own bookkeeping undoes nothing that the user did.
+      const { device } = committedData;
+      const losesUserChange = !shallowEqual({ ...store.getData(), device }, committedData);
       store.dispatch(dataReplaced(committedData));
-      store.dispatch(toastShown({ message: i18n.t('common.saveFailed'), isError: true }));
+      if (losesUserChange) {
+        store.dispatch(toastShown({ message: i18n.t('common.saveFailed'), isError: true }));
+      }
     },
   });
 

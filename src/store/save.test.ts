@@ -7,7 +7,7 @@ import { readStoredData } from '@test/stored-data';
 import type { AppStore } from '.';
 import { saveGoal } from './goals';
 import { runCommand } from './occurrences';
-import { undoLastChange } from './save';
+import { saveDeviceState, undoLastChange } from './save';
 import { saveSettings } from './settings';
 
 const KEY = { routineId: 'routine', date: TODAY };
@@ -52,6 +52,15 @@ test('a failed commit returns to the last committed state and says so', async ()
 
   expect(getRecord(store)?.progressCount).toBe(1);
   expect(store.getState().toast).toMatchObject({ isError: true });
+});
+
+test('a failed commit of device bookkeeping shows no error', async () => {
+  const { store, services } = await launchStore({ data: COUNT_DATA });
+  services.storage.setFault({ callIndex: 0, kind: 'reject' });
+
+  await store.dispatch(saveDeviceState({}));
+
+  expect(store.getState().toast).toBeNull();
 });
 
 test('an entity that a backup could not restore is never stored', async () => {

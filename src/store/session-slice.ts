@@ -4,10 +4,10 @@ import { MIN_DATE, type LocalDate } from '@/lib/domain/dates';
 import type { DeviceLocale } from '@/lib/services/device';
 
 /** What the app last read from the device. It is refreshed at midnight and on each foreground. */
-export type Environment = { today: LocalDate; timeZone: string; locale: DeviceLocale };
+type Environment = { today: LocalDate; timeZone: string; locale: DeviceLocale };
 
 /** `unreadable` and `newerVersion` open the recovery screen. */
-export type LoadStatus = 'loading' | 'ready' | 'unreadable' | 'newerVersion';
+type LoadStatus = 'loading' | 'ready' | 'unreadable' | 'newerVersion';
 
 type SessionState = Environment & { loadStatus: LoadStatus };
 

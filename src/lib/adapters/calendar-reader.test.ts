@@ -82,7 +82,11 @@ test('instances that share one id get distinct sourceIds', async () => {
 });
 
 test('attendees and the location of an event are not kept', async () => {
-  const details = { location: 'Room 2', organizerEmail: 'organizer@example.com', attendees: ['Attendee'] };
+  const details = {
+    location: 'Room 2',
+    organizerEmail: 'organizer@example.com',
+    attendees: ['Attendee'],
+  };
 
   const entries = await readEvents([{ ...MEETING, ...details, title: 'Call', notes: 'Agenda' }]);
 

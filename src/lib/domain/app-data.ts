@@ -51,7 +51,7 @@ export function findById<Entity extends { id: string }>(
   return entities.find((entity) => entity.id === id);
 }
 
-export function findDayRecords(records: RecordsByMonth, date: LocalDate): DayRecords | undefined {
+function findDayRecords(records: RecordsByMonth, date: LocalDate): DayRecords | undefined {
   return records[getMonthKey(date)]?.[date];
 }
 

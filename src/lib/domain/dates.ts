@@ -11,15 +11,16 @@ export const MIN_DATE: LocalDate = '2000-01-01';
 export const MAX_DATE: LocalDate = '2100-12-31';
 export const DAYS_PER_WEEK = 7;
 export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
 
-const DAY_MS = 24 * 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
 const WEEKDAY_OF_EPOCH = 4;
 
 // History loops convert the same dates once for each routine, so both directions are cached.
 const epochDayByDate = new Map<LocalDate, number>();
 const dateByEpochDay = new Map<number, LocalDate>();
 
-export function toEpochDay(date: LocalDate): number {
+function toEpochDay(date: LocalDate): number {
   let epochDay = epochDayByDate.get(date);
   if (epochDay === undefined) {
     epochDay = Date.parse(date) / DAY_MS;
@@ -28,7 +29,7 @@ export function toEpochDay(date: LocalDate): number {
   return epochDay;
 }
 
-export function fromEpochDay(epochDay: number): LocalDate {
+function fromEpochDay(epochDay: number): LocalDate {
   let date = dateByEpochDay.get(epochDay);
   if (date === undefined) {
     date = new Date(epochDay * DAY_MS).toISOString().slice(0, 10);

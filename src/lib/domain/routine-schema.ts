@@ -133,7 +133,7 @@ export const pauseDraftSchema = z
 
 export type PauseDraft = z.infer<typeof pauseDraftSchema>;
 export type TrackingType = (typeof TRACKING_TYPES)[number];
-export type RepeatType = (typeof REPEAT_TYPES)[number];
+type RepeatType = (typeof REPEAT_TYPES)[number];
 export type InactiveRange = z.infer<typeof inactiveRangeSchema>;
 export type RoutineDraft = z.infer<typeof routineDraftSchema>;
 export type Routine = z.infer<typeof routineSchema>;

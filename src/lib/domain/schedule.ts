@@ -25,7 +25,7 @@ export function isDateInRange(range: { startDate: string; endDate?: string }, da
   return date >= range.startDate && (range.endDate === undefined || date <= range.endDate);
 }
 
-export function findInactiveRange(
+function findInactiveRange(
   routine: ScheduleHistory,
   date: LocalDate,
 ): InactiveRange | undefined {

@@ -16,7 +16,7 @@ import { toIsoString } from './time-zone';
 
 const FORGOTTEN_AFTER_MINUTES = 60;
 
-export type RunningTimer = { routine: Routine; schedule: Schedule; record: RoutineRecord };
+type RunningTimer = { routine: Routine; schedule: Schedule; record: RoutineRecord };
 
 const findRunningRecordInMonth = memoizeByReference((monthRecords: MonthRecords) =>
   listMonthRecords(monthRecords).find((record) => record.timerStartedAt !== undefined),

@@ -4,7 +4,7 @@ import { isRecordResolved } from './records';
 import type { Routine } from './routine-schema';
 import { getScheduleOn, isRoutineScheduled } from './schedule';
 
-export type QuotaProgress = { resolvedCount: number; timesPerWeek: number };
+type QuotaProgress = { resolvedCount: number; timesPerWeek: number };
 
 function countResolvedDates(routine: Routine, dates: LocalDate[], records: RecordsByMonth) {
   return dates.filter((date) =>

@@ -1,4 +1,4 @@
-export type CommitQueue = {
+type CommitQueue = {
   /** Resolves to true once the state at the time of this call is stored, and to false on failure. */
   requestCommit(): Promise<boolean>;
 };

@@ -17,7 +17,7 @@ import {
   type Manifest,
 } from './stored-format';
 
-export type Repository = {
+type Repository = {
   /**
    * Resolves to undefined while nothing has been committed. Rejects, and writes nothing, when
    * anything is missing or unreadable. `hasSnapshots` tells lost data from a fresh install.
