@@ -87,7 +87,7 @@ describe('general settings', () => {
     await launchSettings();
 
     await press('About Dayleaf');
-    await press('Open-source licences');
+    await press('Open-source licenses');
     await press('@expo/vector-icons, MIT');
 
     expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();

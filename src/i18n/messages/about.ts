@@ -20,9 +20,9 @@ export const about = defineMessages({
     },
     files: {
       title: 'Exports go where you choose',
-      text: 'Backup and CSV files aren’t encrypted, so keep them somewhere that you trust.',
+      text: 'Backup and CSV files aren’t encrypted, so keep them somewhere you trust.',
     },
-    licenses: 'Open-source licences',
+    licenses: 'Open-source licenses',
   },
   ko: {
     title: 'Dayleaf 정보',
@@ -62,7 +62,7 @@ export const about = defineMessages({
     },
     permissions: {
       title: '許可された範囲だけを使います',
-      text: 'カレンダーは取り込むときだけ参照し、変更しません。リマインダーは端末内で予約されます。',
+      text: 'カレンダーは取り込むときだけ参照し、変更しません。通知は端末内で予約されます。',
     },
     files: {
       title: '書き出し先は自分で選べます',

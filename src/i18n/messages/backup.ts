@@ -53,9 +53,8 @@ export const backup = defineMessages({
       safety: 'Before a restore, import or deletion',
       limit: 'Last {{limit}}',
       emptyTitle: 'No automatic backups yet',
-      emptyMessage:
-        'Once you add a goal or a todo, Dayleaf makes one on each day that you open it.',
-      listFailed: 'The automatic backups couldn’t be listed.',
+      emptyMessage: 'Once you add a goal or a todo, Dayleaf backs up every day you open it.',
+      listFailed: 'Couldn’t load the automatic backups.',
       copy: 'Daily copy to a folder',
       directory: 'Folder',
       copyFailed: 'The daily copy couldn’t be saved to “{{name}}”.',
@@ -94,10 +93,10 @@ export const backup = defineMessages({
   ko: {
     entities: { goals: '목표', routines: '루틴', records: '기록', todos: '할 일' },
     counts: {
-      goals_other: '목표 {{count, number}}개',
-      routines_other: '루틴 {{count, number}}개',
-      records_other: '기록 {{count, number}}개',
-      todos_other: '할 일 {{count, number}}개',
+      goals_other: '목표 {{count, number}}',
+      routines_other: '루틴 {{count, number}}',
+      records_other: '기록 {{count, number}}',
+      todos_other: '할 일 {{count, number}}',
     },
     dateAndTime: '{{date}} {{time}}',
     percent: '{{percent}}%',
@@ -125,7 +124,7 @@ export const backup = defineMessages({
       warning:
         'Dayleaf의 모든 데이터가 이 백업으로 바뀌어요. 지금 데이터는 자동 백업에 보관되어 되돌릴 수 있어요.',
       recoveryWarning: '열 수 없는 데이터가 이 백업으로 바뀌어요. 자동 백업은 그대로 남아요.',
-      replace: '바꾸기',
+      replace: '덮어쓰기',
       restoring: '복원 중…',
       done: '백업을 복원했어요',
       refused: '이 백업을 읽을 수 없어요',
@@ -136,7 +135,7 @@ export const backup = defineMessages({
       title: '자동 백업',
       introduction:
         '자동 백업은 앱 안에 보관되어 앱을 삭제하면 함께 사라져요. 다른 곳에 보관하려면 백업을 내보내 주세요.',
-      daily: '매일 백업',
+      daily: '일일 백업',
       safety: '복원·가져오기·삭제 전',
       limit: '최근 {{limit}}개',
       emptyTitle: '아직 자동 백업이 없어요',
@@ -161,14 +160,14 @@ export const backup = defineMessages({
       unreadable: {
         title: '데이터를 열 수 없어요',
         message:
-          '데이터는 건드리지 않았어요. 다시 시도하거나 앱을 다시 실행해 보세요. 그래도 안 되면 백업을 복원해 주세요.',
+          '데이터는 그대로 남아 있어요. 다시 시도하거나 앱을 다시 실행해 보세요. 그래도 안 되면 백업을 복원해 주세요.',
       },
       newerVersion: {
         title: '업데이트가 필요해요',
         message:
-          '더 새로운 버전에서 저장한 데이터예요. 삭제된 데이터는 없으니 앱을 업데이트해 주세요.',
+          '상위 버전의 앱에서 저장한 데이터예요. 삭제된 데이터는 없으니 앱을 업데이트해 주세요.',
       },
-      retryFailed: '아직 데이터를 열 수 없어요.',
+      retryFailed: '여전히 데이터를 열 수 없어요.',
       chooseFile: '백업 파일 선택',
       startEmpty: '빈 상태로 시작',
       startEmptyTitle: '데이터 없이 시작할까요?',
@@ -179,24 +178,24 @@ export const backup = defineMessages({
   ja: {
     entities: { goals: '目標', routines: 'ルーティン', records: '記録', todos: 'ToDo' },
     counts: {
-      goals_other: '目標{{count, number}}件',
-      routines_other: 'ルーティン{{count, number}}件',
-      records_other: '記録{{count, number}}件',
-      todos_other: 'ToDo {{count, number}}件',
+      goals_other: '目標 {{count, number}}',
+      routines_other: 'ルーティン {{count, number}}',
+      records_other: '記録 {{count, number}}',
+      todos_other: 'ToDo {{count, number}}',
     },
     dateAndTime: '{{date}} {{time}}',
     percent: '{{percent}}%',
     snapshotFailed:
-      '事前のバックアップを作成できなかったため、何も変更していません。空き容量を確保してもう一度お試しください。',
+      '事前のバックアップを作成できなかったため、何も変更していません。空き容量を確保して、もう一度お試しください。',
     commitFailed:
-      '保存できなかったため、何も変更していません。空き容量を確保してもう一度お試しください。',
+      '保存できなかったため、何も変更していません。空き容量を確保して、もう一度お試しください。',
     export: {
       title: 'バックアップを書き出す',
       share: '共有',
       saveToDirectory: 'フォルダに保存',
       saved: '「{{name}}」に保存しました',
-      failed: 'バックアップを書き出せませんでした。空き容量を確認してもう一度お試しください。',
-      suggestion: 'この{{dayCount}}日間、この端末からバックアップを書き出していません。',
+      failed: 'バックアップを書き出せませんでした。空き容量を確認して、もう一度お試しください。',
+      suggestion: '過去{{dayCount}}日間、この端末からバックアップを書き出していません。',
       now: '今すぐ書き出す',
     },
     restore: {
@@ -213,7 +212,7 @@ export const backup = defineMessages({
         '開けないデータをこのバックアップで置き換えます。自動バックアップは残ります。',
       replace: '置き換える',
       restoring: '復元しています…',
-      done: 'バックアップを復元しました',
+      done: 'バックアップから復元しました',
       refused: 'このバックアップは読み込めません',
       unchanged: 'データは変更されていません。',
       chooseAnother: '別のファイルを選ぶ',
@@ -226,7 +225,7 @@ export const backup = defineMessages({
       safety: '復元・取り込み・削除の前',
       limit: '最新{{limit}}件',
       emptyTitle: '自動バックアップはまだありません',
-      emptyMessage: '目標やToDoを追加すると、アプリを開いた日ごとに作成します。',
+      emptyMessage: '目標やToDoを追加すると、アプリを開いた日に自動で作成されます。',
       listFailed: '自動バックアップの一覧を読み込めませんでした。',
       copy: '毎日フォルダにコピー',
       directory: 'フォルダ',
@@ -235,8 +234,7 @@ export const backup = defineMessages({
     },
     reset: {
       title: 'すべてのデータをリセット',
-      warning:
-        '以下のデータとリマインダー、自動バックアップをすべて削除します。この操作は取り消せません。',
+      warning: '以下のデータと通知、自動バックアップをすべて削除します。元には戻せません。',
       exportFirst: '先にバックアップを書き出す',
       prompt: '確認のため「{{word}}」と入力してください',
       placeholder: 'ここに入力',
@@ -249,7 +247,7 @@ export const backup = defineMessages({
       unreadable: {
         title: 'データを開けません',
         message:
-          'データには手を加えていません。再試行するか、アプリを再起動してください。直らない場合はバックアップから復元できます。',
+          'データはそのまま残っています。再試行するか、アプリを再起動してください。解決しない場合はバックアップから復元できます。',
       },
       newerVersion: {
         title: 'アップデートが必要です',

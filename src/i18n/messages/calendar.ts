@@ -18,8 +18,11 @@ export const calendar = defineMessages({
     importCount_other: 'Import {{count, number}} todos',
     importedCount_one: 'Imported {{count, number}} todo',
     importedCount_other: 'Imported {{count, number}} todos',
-    allImported: 'Everything here is imported',
-    empty: { title: 'Nothing to import', message: 'These dates are empty. Try a longer range.' },
+    allImported: 'Everything here has been imported',
+    empty: {
+      title: 'Nothing to import',
+      message: 'There’s nothing on these dates. Try a longer range.',
+    },
     denied: {
       title: 'Calendar access is off',
       message: 'Allow access in Settings to turn events into todos. Dayleaf only reads them.',
@@ -38,7 +41,7 @@ export const calendar = defineMessages({
     from: '시작일',
     to: '종료일',
     rangeTooLong: '기간은 1년 이내로 선택해 주세요.',
-    loading: '캘린더를 읽는 중',
+    loading: '캘린더를 불러오는 중',
     untitled: '제목 없음',
     alreadyImported: '이미 가져옴',
     selectedCount: '{{count, number}}개 선택',
@@ -50,12 +53,12 @@ export const calendar = defineMessages({
     allImported: '모두 가져왔어요',
     empty: { title: '가져올 항목이 없어요', message: '기간을 더 길게 설정해 보세요.' },
     denied: {
-      title: '캘린더 접근이 꺼져 있어요',
+      title: '캘린더 접근 권한이 꺼져 있어요',
       message: '설정에서 접근을 허용하면 일정을 할 일로 가져올 수 있어요. 일정은 읽기만 해요.',
-      calendar: '캘린더 접근이 꺼져 있어 일정은 표시되지 않아요.',
-      reminders: '미리 알림 접근이 꺼져 있어 미리 알림은 표시되지 않아요.',
+      calendar: '캘린더 접근 권한이 꺼져 있어 일정은 표시되지 않아요.',
+      reminders: '미리 알림 접근 권한이 꺼져 있어 미리 알림은 표시되지 않아요.',
     },
-    failed: { title: '캘린더를 읽지 못했어요', message: '가져온 항목은 없어요.' },
+    failed: { title: '캘린더를 불러오지 못했어요', message: '가져온 항목은 없어요.' },
     unsupported: {
       title: '이 기기에서는 사용할 수 없어요',
       message: '캘린더를 읽을 수 없어요. 할 일은 직접 추가할 수 있어요.',
@@ -87,7 +90,7 @@ export const calendar = defineMessages({
     failed: { title: 'カレンダーを読み込めませんでした', message: '何も取り込まれていません。' },
     unsupported: {
       title: 'この端末では利用できません',
-      message: 'カレンダーを読み取れません。ToDoは手動で追加できます。',
+      message: 'カレンダーを読み込めません。ToDoは手動で追加できます。',
     },
   },
 });

@@ -98,9 +98,9 @@ export const common = defineMessages({
     saveFailedInForm:
       '저장하지 못했어요. 입력한 내용은 그대로 있으니 저장 공간을 확보한 뒤 다시 시도해 주세요.',
     discard: {
-      title: '변경 사항을 버릴까요?',
-      message: '아직 저장하지 않았어요.',
-      confirm: '버리기',
+      title: '저장하지 않고 나갈까요?',
+      message: '변경한 내용이 사라져요.',
+      confirm: '나가기',
       cancel: '계속 편집',
     },
     checklist: {

@@ -12,6 +12,7 @@ export const goals = defineMessages({
     archivedCount: 'Archived ({{goalCount}})',
     archivedNotice:
       'This goal is archived. Its routines aren’t scheduled, and its history is kept.',
+    unarchive: 'Unarchive',
     routines: 'Routines',
     deletedRoutines: 'Deleted routines',
     noRoutines: {
@@ -24,7 +25,7 @@ export const goals = defineMessages({
     },
     allArchived: {
       title: 'No active goals',
-      message: 'Add one, or restore an archived goal.',
+      message: 'Add a goal, or unarchive one.',
     },
     status: {
       startsOn: 'Starts {{date}}',
@@ -39,7 +40,8 @@ export const goals = defineMessages({
     routineCount_other: '루틴 {{count}}개',
     thisWeek: '이번 주',
     archivedCount: '보관함 ({{goalCount}})',
-    archivedNotice: '보관한 목표예요. 루틴은 일정에 나오지 않고 기록은 그대로 남아요.',
+    archivedNotice: '보관한 목표예요. 루틴은 멈추고 기록은 그대로 남아요.',
+    unarchive: '보관 해제',
     routines: '루틴',
     deletedRoutines: '삭제한 루틴',
     noRoutines: {
@@ -52,7 +54,7 @@ export const goals = defineMessages({
     },
     allArchived: {
       title: '진행 중인 목표가 없어요',
-      message: '새로 만들거나 보관함에서 꺼내 보세요.',
+      message: '새로 만들거나 보관을 해제해 보세요.',
     },
     status: {
       startsOn: '{{date}} 시작',
@@ -68,6 +70,7 @@ export const goals = defineMessages({
     thisWeek: '今週',
     archivedCount: 'アーカイブ（{{goalCount}}）',
     archivedNotice: 'アーカイブ済みの目標です。ルーティンは予定に入らず、記録はそのまま残ります。',
+    unarchive: 'アーカイブを解除',
     routines: 'ルーティン',
     deletedRoutines: '削除したルーティン',
     noRoutines: {
@@ -76,11 +79,11 @@ export const goals = defineMessages({
     },
     empty: {
       title: '最初の目標を作りましょう',
-      message: 'ルーティンは目標ごとにまとまります。',
+      message: 'ルーティンを目標ごとにまとめられます。',
     },
     allArchived: {
       title: '進行中の目標はありません',
-      message: 'アーカイブから戻すこともできます。',
+      message: '新しく作るか、アーカイブを解除しましょう。',
     },
     status: {
       startsOn: '{{date}}に開始',

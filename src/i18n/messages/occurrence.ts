@@ -19,7 +19,7 @@ export const occurrence = defineMessages({
     editRoutine: 'Edit routine',
     dayNote: 'Note for this day',
     addDayNote: 'Add a note for this day',
-    futureHint: 'This day hasn’t come yet. You can skip it in advance.',
+    futureHint: 'This day is still ahead. You can skip it in advance.',
     deletedHint: 'This routine was deleted. Its records are kept as they were.',
     toast: {
       complete: '“{{title}}” done',
@@ -32,7 +32,7 @@ export const occurrence = defineMessages({
     forgotten: {
       title: 'Was the timer left running?',
       message:
-        '“{{title}}” ran well past its target, so it has been paused. How much time should be kept?',
+        '“{{title}}” ran well past its target, so it was paused. How much time do you want to keep?',
       keep: 'Keep {{minutes}} min',
     },
   },
@@ -48,24 +48,24 @@ export const occurrence = defineMessages({
     ofTarget: '목표 {{target}}',
     elapsed: '{{minutes}}분 {{seconds}}초',
     quota: '이번 주 {{resolvedCount}}/{{timesPerWeek}}회',
-    optional: '선택',
-    notScheduled: '일정 없음',
+    optional: '자율',
+    notScheduled: '예정 없음',
     history: '기록',
     editRoutine: '루틴 편집',
     dayNote: '이날의 메모',
     addDayNote: '이날의 메모 추가',
     futureHint: '아직 오지 않은 날이에요. 미리 건너뛸 수는 있어요.',
-    deletedHint: '삭제한 루틴이에요. 기록은 그대로 보관돼요.',
+    deletedHint: '삭제한 루틴이에요. 기록은 그대로 남아요.',
     toast: {
       complete: '‘{{title}}’ 완료',
       increment: '‘{{title}}’ +1',
-      setProgress: '‘{{title}}’ 기록을 바꿨어요',
+      setProgress: '‘{{title}}’ 기록 수정됨',
       skip: '‘{{title}}’ 건너뜀',
       reset: '‘{{title}}’ 초기화됨',
       skipRemaining: '남은 루틴을 건너뛰었어요',
     },
     forgotten: {
-      title: '타이머를 켜 둔 채였나요?',
+      title: '타이머 끄는 걸 잊으셨나요?',
       message: '‘{{title}}’ 타이머가 목표 시간을 한참 넘겨 일시정지했어요. 얼마나 기록할까요?',
       keep: '{{minutes}}분 기록',
     },
@@ -89,7 +89,7 @@ export const occurrence = defineMessages({
     dayNote: 'この日のメモ',
     addDayNote: 'この日のメモを追加',
     futureHint: 'まだ先の日付です。事前にスキップできます。',
-    deletedHint: '削除済みのルーティンです。記録はそのまま残ります。',
+    deletedHint: '削除したルーティンです。記録はそのまま残ります。',
     toast: {
       complete: '「{{title}}」を完了しました',
       increment: '「{{title}}」+1',
@@ -99,7 +99,7 @@ export const occurrence = defineMessages({
       skipRemaining: '残りのルーティンをスキップしました',
     },
     forgotten: {
-      title: 'タイマーが動いたままでしたか？',
+      title: 'タイマーを止め忘れましたか？',
       message:
         '「{{title}}」が目標時間を大きく超えたため、一時停止しました。どちらの時間を記録しますか？',
       keep: '{{minutes}}分を記録',

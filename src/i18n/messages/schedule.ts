@@ -4,7 +4,7 @@ export const schedule = defineMessages({
   en: {
     reminder: 'Reminder',
     remindMe: 'Remind me',
-    onTime: 'On time',
+    onTime: 'At start time',
     before: '{{duration}} before',
     daily: 'Every day',
     weeklyQuota_one: 'Once a week',
@@ -38,7 +38,7 @@ export const schedule = defineMessages({
   ja: {
     reminder: '通知',
     remindMe: '通知のタイミング',
-    onTime: '時間どおり',
+    onTime: '開始時刻',
     before: '{{duration}}前',
     daily: '毎日',
     weeklyQuota_other: '週{{count}}回',

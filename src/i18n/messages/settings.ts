@@ -20,7 +20,7 @@ export const settings = defineMessages({
     general: '일반',
     language: '언어',
     appearance: '화면 모드',
-    weekStart: '한 주의 시작',
+    weekStart: '주 시작 요일',
     system: '시스템 설정',
     light: '라이트',
     dark: '다크',
@@ -28,7 +28,7 @@ export const settings = defineMessages({
     yourData: '내 데이터',
     otherApps: '다른 앱',
     calendarImport: '캘린더에서 가져오기',
-    loopImport: 'Loop 습관 기록 가져오기',
+    loopImport: 'Loop에서 가져오기',
     csvExport: 'CSV로 내보내기',
   },
   ja: {

@@ -29,7 +29,7 @@ export const templates = defineMessages({
     goals: {
       health: '건강',
       learning: '공부',
-      mind: '마음 챙김',
+      mind: '마음챙김',
       home: '깔끔한 집',
     },
     routines: {
@@ -37,7 +37,7 @@ export const templates = defineMessages({
       water: '물 마시기',
       stretch: '스트레칭',
       read: '독서',
-      review: '복습하기',
+      review: '복습',
       meditate: '명상',
       journal: '일기 쓰기',
       tidy: '정리하기',
@@ -59,7 +59,7 @@ export const templates = defineMessages({
       water: '水を飲む',
       stretch: 'ストレッチ',
       read: '読書',
-      review: '復習する',
+      review: '復習',
       meditate: '瞑想',
       journal: '日記を書く',
       tidy: '片づけ',

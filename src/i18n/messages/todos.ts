@@ -97,10 +97,10 @@ export const todos = defineMessages({
       importedFrom: '{{source}}에서 가져옴',
     },
     toast: {
-      added: '‘{{title}}’ 추가했어요',
-      completed: '‘{{title}}’ 완료했어요',
-      deleted: '‘{{title}}’ 삭제했어요',
-      movedToTomorrow: '‘{{title}}’ 내일로 옮겼어요',
+      added: '‘{{title}}’ 추가됨',
+      completed: '‘{{title}}’ 완료',
+      deleted: '‘{{title}}’ 삭제됨',
+      movedToTomorrow: '‘{{title}}’ 내일로 이동됨',
       movedToToday_other: '할 일 {{count, number}}개를 오늘로 옮겼어요',
     },
   },
@@ -144,7 +144,7 @@ export const todos = defineMessages({
       reminder: '通知',
       reminderAt: '当日の{{time}}',
       reminderInPast: 'この時刻は過ぎているため、通知されません。このまま保存できます。',
-      importedFrom: '{{source}}から取り込み',
+      importedFrom: '{{source}}から取り込み済み',
     },
     toast: {
       added: '「{{title}}」を追加しました',
