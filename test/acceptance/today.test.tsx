@@ -234,6 +234,18 @@ describe('pausing', () => {
     expect(screen.getByText('No routines today')).toBeOnTheScreen();
   });
 
+  test('routines to pause are listed by start time', async () => {
+    const routines = [
+      buildRoutine({ id: 'journal', title: 'Journal', startTime: '22:00' }),
+      buildRoutine({ id: 'run', title: 'Run', startTime: '06:00' }),
+    ];
+
+    await launchApp({ data: buildData({ routines }), path: '/pause' });
+
+    const titles = screen.getAllByText(/^(Journal|Run)$/).map(({ props }) => props.children);
+    expect(titles).toEqual(['Run', 'Journal']);
+  });
+
   test('Resume makes a paused routine due today', async () => {
     await launchWith([
       { ...STRETCH, inactiveRanges: [{ reason: 'paused', startDate: '2026-03-01' }] },

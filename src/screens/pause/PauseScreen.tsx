@@ -18,6 +18,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { useTextTools } from '@/components/use-text-tools';
 import { describePause } from '@/i18n/describe-pause';
 import { findById } from '@/lib/domain/app-data';
+import { compareTimes } from '@/lib/domain/dates';
 import { canPauseRoutine, findPause } from '@/lib/domain/inactive-ranges';
 import { pauseDraftSchema, type PauseDraft, type Routine } from '@/lib/domain/routine-schema';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -35,7 +36,9 @@ export function PauseScreen({ routineId }: { routineId: string | undefined }) {
   const today = useAppSelector(selectToday);
   const allRoutines = useAppSelector(selectRoutines);
   const routines = useAppSelector(selectGoals).flatMap((goal) =>
-    allRoutines.filter((routine) => routine.goalId === goal.id && canPauseRoutine(routine, today)),
+    allRoutines
+      .filter((routine) => routine.goalId === goal.id && canPauseRoutine(routine, today))
+      .sort((first, second) => compareTimes(first.startTime, second.startTime)),
   );
   const { form, editor } = useEditorForm<PauseValues, PauseDraft>({
     initialValues: { routineIds: routineId ? [routineId] : [], startDate: today, endDate: null },
