@@ -15,6 +15,14 @@ function buildOneMissedDay() {
 }
 
 describe('Stats', () => {
+  test.each(['/stats', '/routine/routine'])('%s shows no flame for a streak of 0', async (path) => {
+    await launchApp({ data: buildData({ routines: [buildRoutine()] }), path });
+
+    const tile = screen.getByLabelText('Current streak, 0');
+
+    expect(tile.findAllByProps({ name: 'flame' })).toHaveLength(0);
+  });
+
   test('one skipped and one completed routine show 100% with 1 skipped for the day', async () => {
     const routines = [
       buildRoutine({ id: 'stretch', title: 'Stretch', startDate: TODAY }),
@@ -129,6 +137,20 @@ describe('Goals', () => {
 
     expect(screen.getByText(/^This goal is archived/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Add routine')).toBeNull();
+  });
+
+  test('Unarchive makes a goal active and keeps its other fields', async () => {
+    const goal = buildGoal({ archived: true, icon: 'heart', note: 'For spring' });
+    const services = await launchApp({
+      data: buildData({ goals: [goal] }),
+      path: '/goal/goal',
+    });
+
+    await press('Unarchive');
+
+    expect((await readStoredData(services.storage)).goals).toEqual([
+      { ...goal, archived: false, updatedAt: expect.any(String) },
+    ]);
   });
 
   test('goal detail marks a paused routine and an ended one', async () => {

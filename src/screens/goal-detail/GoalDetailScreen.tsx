@@ -14,10 +14,12 @@ import { Text } from '@/components/Text';
 import { getTitleVariant } from '@/components/title-variant';
 import { useFocusedSelector } from '@/components/use-focused-selector';
 import { formatRate } from '@/i18n/describe-totals';
+import type { Goal } from '@/lib/domain/goal-schema';
 import { getGoalHistory } from '@/lib/domain/history';
 import { getPeriod } from '@/lib/domain/periods';
 import { getRangeTotals } from '@/lib/domain/statistics';
-import { useAppSelector } from '@/store/hooks';
+import { saveGoal } from '@/store/goals';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectGoal, selectWeekStart } from '@/store/selectors';
 import { selectHistory } from '@/store/streak-selectors';
 import { SPACE } from '@/theme';
@@ -68,13 +70,27 @@ export function GoalDetailScreen({ goalId }: { goalId: string }) {
             </Text>
           )}
         </View>
-        {goal.archived && <Banner icon="archive-outline" message={t('goals.archivedNotice')} />}
+        {goal.archived && <ArchivedBanner goal={goal} />}
         {hasRoutines && <FigureTiles figures={rates} />}
         <GoalRoutines goal={goal} history={history} />
         {hasRoutines && <HistoryCard history={history} owner={{ goalId }} color={goal.color} />}
         <DeletedRoutines history={history} />
       </PageScrollView>
     </Page>
+  );
+}
+
+function ArchivedBanner({ goal: { id, title, color, icon, note } }: { goal: Goal }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const unarchiveGoal = () => dispatch(saveGoal(id, { title, color, icon, note, archived: false }));
+
+  return (
+    <Banner
+      icon="archive-outline"
+      message={t('goals.archivedNotice')}
+      action={{ label: t('goals.unarchive'), onPress: unarchiveGoal }}
+    />
   );
 }
 

@@ -23,6 +23,7 @@ export function RoutineFigures({ routine, history, totalProgress }: RoutineFigur
   const { formatNumber } = formatter;
   const { trackingType, unit } = routine;
   const quota = getQuotaProgress(routine, history.today, history.records);
+  const currentStreak = getCurrentStreak(history, routine);
 
   return (
     <>
@@ -30,8 +31,8 @@ export function RoutineFigures({ routine, history, totalProgress }: RoutineFigur
         figures={[
           {
             label: t('stats.currentStreak'),
-            value: formatNumber(getCurrentStreak(history, routine)),
-            hasFlame: true,
+            value: formatNumber(currentStreak),
+            hasFlame: currentStreak > 0,
           },
           { label: t('stats.bestStreak'), value: formatNumber(getBestStreak(history, routine)) },
           {

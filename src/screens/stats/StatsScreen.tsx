@@ -45,6 +45,7 @@ export function StatsScreen() {
   const period = getPeriod(unit, getEarlierDate(selectedDate, today), weekStart);
   const isCurrentPeriod = period.endDate >= today;
   const statistics = getPeriodStatistics(history, goals, period, weekStart);
+  const currentStreak = getCurrentStreak(history);
 
   function showPeriod(nextPeriod: Period) {
     setUnit(nextPeriod.unit);
@@ -95,8 +96,8 @@ export function StatsScreen() {
           figures={[
             {
               label: t('stats.currentStreak'),
-              value: formatter.formatNumber(getCurrentStreak(history)),
-              hasFlame: true,
+              value: formatter.formatNumber(currentStreak),
+              hasFlame: currentStreak > 0,
             },
             { label: t('stats.bestStreak'), value: formatter.formatNumber(getBestStreak(history)) },
             {
