@@ -13,6 +13,7 @@ import { createPreviewCalendarReader } from './browser/calendar-reader';
 import { createPreviewFileGateway } from './browser/file-gateway';
 import { createPreviewNotifier } from './browser/notifier';
 import { indexedDbStorage } from './browser/storage';
+import { imitateNativeTextFields } from './browser/text-fields';
 import { createFakeServices } from './fakes';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { createSampleData } from './sample-data';
@@ -51,8 +52,7 @@ async function storeSampleData() {
   location.replace(location.pathname);
 }
 
-// A phone's multi-line field grows with its text.
-document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+imitateNativeTextFields();
 
 if (new URLSearchParams(location.search).get('data') === 'sample') {
   void storeSampleData();

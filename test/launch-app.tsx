@@ -23,8 +23,10 @@ export async function launchApp(options: LaunchOptions & { path?: string } = {})
     return { remove: () => void appStateListeners.delete(listener) };
   });
 
+  // The app keeps one store for each services object, so a copy stands for a new process.
+  const processServices = { ...services };
   function Wrapper({ children }: { children: ReactNode }) {
-    return <ServicesContext value={services}>{children}</ServicesContext>;
+    return <ServicesContext value={processServices}>{children}</ServicesContext>;
   }
   renderRouter('./src/app', { initialUrl: options.path ?? '/', wrapper: Wrapper });
   await advanceTime(0);

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -8,16 +8,20 @@ import { Provider } from 'react-redux';
 import { useServices } from '@/components/services-context';
 import { i18n } from '@/i18n';
 import { FormatterContext } from '@/i18n/use-formatter';
+import { memoizeByReference } from '@/lib/domain/memoize';
 import { createAppStore } from '@/store';
 import { useAppSelector } from '@/store/hooks';
 import { selectFormatter, selectSettings } from '@/store/selectors';
 import { ThemeProvider, useTheme } from '@/theme';
 
+// The root mounts again after a render error, and when Android recreates its activity. A second
+// store would commit beside the first one's pending work, and remove keys that it still needs.
+const getStore = memoizeByReference(createAppStore);
+
 type ProviderProps = { children: ReactNode };
 
 export function AppProviders({ children }: ProviderProps) {
-  const services = useServices();
-  const [store] = useState(() => createAppStore(services));
+  const store = getStore(useServices());
 
   return (
     <Provider store={store}>

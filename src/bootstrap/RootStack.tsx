@@ -31,7 +31,8 @@ export function RootStack() {
           name="occurrence"
           options={{
             presentation: 'formSheet',
-            sheetAllowedDetents: [0.8, 1],
+            // With a second detent, Android keeps the bottom of the sheet and its toast off screen.
+            sheetAllowedDetents: [0.85],
             sheetCornerRadius: CORNER.sheet,
             sheetGrabberVisible: true,
           }}

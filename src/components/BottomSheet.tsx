@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -23,6 +24,15 @@ type BottomSheetProps = {
 
 /** A short choice or entry that returns its result to the page that opened it. */
 export function BottomSheet({ isOpen, ...props }: BottomSheetProps) {
+  const { onClose } = props;
+  const navigation = use(NavigationContext);
+
+  // A notification can open another page, and iOS then removes the modal without telling React.
+  useEffect(
+    () => (isOpen ? navigation?.addListener('blur', onClose) : undefined),
+    [isOpen, navigation, onClose],
+  );
+
   return (
     <Modal
       visible={isOpen}
@@ -30,7 +40,7 @@ export function BottomSheet({ isOpen, ...props }: BottomSheetProps) {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={props.onClose}
+      onRequestClose={onClose}
     >
       <SheetPanel {...props} />
     </Modal>

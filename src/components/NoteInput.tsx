@@ -9,7 +9,7 @@ import { TextField } from './TextField';
 type NoteInputProps = {
   label: string;
   placeholder: string;
-  defaultValue: string | undefined;
+  text: string | undefined;
   error: string | undefined;
   onChangeText: (text: string) => void;
 };

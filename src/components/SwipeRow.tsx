@@ -61,14 +61,14 @@ export function SwipeRow({ actions, children }: SwipeRowProps) {
       childrenContainerStyle={styles.content}
     >
       {/* The release of a swipe must not also press the row. */}
-      <View style={isRevealed && styles.inert}>{children}</View>
+      <View style={isRevealed && styles.pointerEventsDisabled}>{children}</View>
     </ReanimatedSwipeable>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
   content: { backgroundColor: palette.surface },
-  inert: { pointerEvents: 'none' },
+  pointerEventsDisabled: { pointerEvents: 'none' },
   slot: { width: 80, backgroundColor: palette.primaryContainer },
   destructiveSlot: { backgroundColor: palette.errorContainer },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.xs / 2 },

@@ -1,26 +1,44 @@
-import type { Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useState, type Ref } from 'react';
+import { StyleSheet, TextInput, useWindowDimensions, type TextInputProps } from 'react-native';
 
 import { MAX_FONT_SCALE, MIN_TARGET_SIZE, TEXT_STYLES, useTheme } from '@/theme';
 
-// `maxLength` and a rewritten `value` break Korean and Japanese composition on iOS. Give text
-// fields a `defaultValue`, and validate on save.
-type TextFieldProps = Omit<TextInputProps, 'maxLength'> & {
+type TextFieldProps = Omit<TextInputProps, 'maxLength' | 'defaultValue'> & {
   label: string;
+  /**
+   * The current text. It is not written back while the user types, because that, like `maxLength`,
+   * breaks Korean and Japanese composition on iOS. Only a numeric field uses `value` instead.
+   */
+  text?: string;
   variant?: 'body' | 'bodyStrong' | 'figure';
   /** Limits the text size of a single-line field whose placeholder would be cut off. */
   scale?: 'fixed';
   ref?: Ref<TextInput>;
 };
 
-export function TextField({ label, variant = 'body', scale, style, ...rest }: TextFieldProps) {
+export function TextField({
+  label,
+  text,
+  variant = 'body',
+  scale,
+  style,
+  ...rest
+}: TextFieldProps) {
   const { palette } = useTheme();
+  const { fontScale } = useWindowDimensions();
   // A line height moves the text of a single-line iOS field off centre.
   const { fontFamily, fontSize } = TEXT_STYLES[variant];
+
+  // The native field returns to `defaultValue` when its colour or size changes.
+  const [applied, setApplied] = useState({ text, palette, fontScale });
+  if (applied.palette !== palette || applied.fontScale !== fontScale) {
+    setApplied({ text, palette, fontScale });
+  }
 
   return (
     <TextInput
       {...rest}
+      defaultValue={applied.text}
       aria-label={label}
       placeholderTextColor={palette.onSurfaceVariant}
       cursorColor={palette.primary}

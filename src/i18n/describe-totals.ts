@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Totals } from '@/lib/domain/occurrences';
+import { countExpectedOccurrences, type Totals } from '@/lib/domain/occurrences';
 import { getCompletionPercent } from '@/lib/domain/statistics';
 
 import type { TextTools } from './describe-schedule';
@@ -18,7 +18,7 @@ export function describeDoneCount(totals: Totals, { t, formatter }: TextTools): 
   if (dueCount === skippedCount) return t('stats.allSkipped');
   return t('stats.doneCount', {
     done: formatter.formatNumber(doneCount),
-    total: formatter.formatNumber(dueCount - skippedCount),
+    total: formatter.formatNumber(countExpectedOccurrences(totals)),
   });
 }
 

@@ -7,8 +7,10 @@ import { readStoredData } from '@test/stored-data';
 import type { AppStore } from '.';
 import { saveGoal } from './goals';
 import { runCommand } from './occurrences';
+import { saveRoutine } from './routines';
 import { saveDeviceState, undoLastChange } from './save';
 import { saveSettings } from './settings';
+import { loadData } from './startup';
 
 const KEY = { routineId: 'routine', date: TODAY };
 const COUNT_DATA = buildData({
@@ -69,6 +71,22 @@ test('an entity that a backup could not restore is never stored', async () => {
   await store.dispatch(saveGoal(undefined, buildGoal({ title: 'a'.repeat(61) })));
 
   expect(store.getState().data.goals).toEqual([]);
+});
+
+test('a routine whose goal no longer exists is never stored', async () => {
+  const { store } = await launchStore();
+
+  await store.dispatch(saveRoutine(undefined, buildRoutine({ goalId: 'removed-by-a-restore' })));
+
+  expect(store.getState().data.routines).toEqual([]);
+});
+
+test('a second load keeps a change that is still being committed', async () => {
+  const { store } = await launchStore({ data: COUNT_DATA });
+
+  await Promise.all([increment(store), store.dispatch(loadData())]);
+
+  expect(getRecord(store)?.progressCount).toBe(1);
 });
 
 test('nothing is written over data that could not be read', async () => {

@@ -2,6 +2,7 @@ import { i18n } from '@/i18n';
 import type { AppData, DeviceState } from '@/lib/domain/app-data';
 import {
   changeSetSchema,
+  hasValidReferences,
   isChangeSetEmpty,
   type ChangeContext,
   type ChangeSet,
@@ -36,9 +37,9 @@ export function saveChanges(
     if (session.loadStatus !== 'ready') return false;
 
     const context = createChangeContext(services);
-    // Backup validation uses the same schemas, so whatever is stored can be restored.
+    // Backup validation makes the same checks, so whatever is stored can be restored.
     const { data: changes, error } = changeSetSchema.safeParse(createChanges(data, context));
-    if (error) {
+    if (error || !hasValidReferences(data, changes)) {
       dispatch(toastShown({ message: i18n.t('common.saveFailed'), isError: true }));
       return false;
     }

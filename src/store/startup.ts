@@ -15,11 +15,12 @@ export function refreshEnvironment(): AppThunk {
   };
 }
 
-/** Loads everything from storage. The recovery screen may call it again. */
+/** Loads everything from storage, unless that is done. The recovery screen may call it again. */
 export function loadData(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { persistence }) => {
-    dispatch(refreshEnvironment());
+  return async (dispatch, getState, { persistence }) => {
     try {
+      dispatch(refreshEnvironment());
+      if (getState().session.loadStatus === 'ready') return;
       dispatch(dataReplaced(await persistence.load(() => dispatch(hasSnapshots()))));
       dispatch(loadStatusChanged('ready'));
     } catch (error) {

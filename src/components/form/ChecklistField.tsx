@@ -44,6 +44,8 @@ export function ChecklistField({ hasCheckboxes }: { hasCheckboxes: boolean }) {
   }
 
   function moveItem({ from, to }: ReorderableListReorderEvent) {
+    // A moved row is mounted again, and would take the focus back.
+    setFocusedItemId(undefined);
     onChange(reorderItems(items, from, to));
   }
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
@@ -32,7 +31,6 @@ export function ChecklistItemRow(props: ChecklistItemRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const startDrag = useReorderableDrag();
-  const [initialText] = useState(item.text);
   const label = t('common.checklist.item', { number });
 
   return (
@@ -49,13 +47,12 @@ export function ChecklistItemRow(props: ChecklistItemRowProps) {
         </Touchable>
         <TextField
           label={label}
-          defaultValue={initialText}
+          text={item.text}
           autoFocus={props.autoFocus}
           multiline
           scrollEnabled={false}
           enterKeyHint="next"
           submitBehavior="submit"
-          blurOnSubmit
           onChangeText={(text) => onChange({ ...item, text })}
           onSubmitEditing={item.text.trim() ? props.onSubmit : Keyboard.dismiss}
           style={styles.input}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ScrollViewContainer } from 'react-native-reorderable-list';
 
@@ -44,8 +44,15 @@ export function EditorPage({
           <Banner tone="error" icon="alert-circle" message={problem} />
         </View>
       )}
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.body}>
+      {/* iOS insets the scroll view itself, and then also scrolls to the focused field. */}
+      <KeyboardAvoidingView
+        enabled={Platform.OS === 'android'}
+        behavior="padding"
+        automaticOffset
+        style={styles.body}
+      >
         <ScrollViewContainer
+          automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[PAGE_CONTENT_STYLE, styles.content]}
         >

@@ -6,12 +6,12 @@ import { NoteInput } from '@/components/NoteInput';
 /** A row bound to the `note` field of the surrounding form. */
 export function NoteField() {
   const { t } = useTranslation();
-  const { field, fieldState, formState } = useController<{ note: string }>({ name: 'note' });
+  const { field, fieldState } = useController<{ note: string }>({ name: 'note' });
   return (
     <NoteInput
       label={t('common.note')}
       placeholder={t('common.addNote')}
-      defaultValue={formState.defaultValues?.note}
+      text={field.value}
       error={fieldState.error?.message}
       onChangeText={field.onChange}
     />

@@ -9,19 +9,19 @@ type TitleFieldProps = { label: string; placeholder: string; autoFocus: boolean 
 
 /** The borderless title of an editor, bound to the `title` field of the surrounding form. */
 export function TitleField(props: TitleFieldProps) {
-  const { field, fieldState, formState } = useController<{ title: string }>({ name: 'title' });
-  const { ref, onChange } = field;
+  const { field, fieldState } = useController<{ title: string }>({ name: 'title' });
+  const { ref, value, onChange } = field;
   return (
     <View style={styles.field}>
       <TextField
         {...props}
         ref={ref}
         variant="figure"
-        defaultValue={formState.defaultValues?.title}
+        text={value}
         multiline
         scrollEnabled={false}
         enterKeyHint="done"
-        blurOnSubmit
+        submitBehavior="blurAndSubmit"
         onChangeText={onChange}
         style={styles.input}
       />

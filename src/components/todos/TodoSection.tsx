@@ -12,7 +12,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectDayTodos, selectOverdueTodos } from '@/store/todos';
 
 import { SwipeableTodoRow } from './SwipeableTodoRow';
-import { describeDoneCount } from './todo-caption';
+import { formatDoneFraction } from './todo-caption';
 
 /** The section is not virtualised, so a very full day is shown one page at a time. */
 const PAGE_SIZE = 15;
@@ -28,7 +28,7 @@ export function TodoSection({ date }: { date: LocalDate }) {
 
   return (
     <View>
-      <SectionHeader title={t('common.tabs.todos')} detail={describeDoneCount(todos)} />
+      <SectionHeader title={t('common.tabs.todos')} detail={formatDoneFraction(todos)} />
       <RowGroup>
         {todos.slice(0, rowCount).map((todo) => (
           <SwipeableTodoRow key={todo.id} todo={todo} />

@@ -38,7 +38,7 @@ export function listCaptionParts(
 }
 
 /** Returns "1/4", or undefined for no todos. */
-export function describeDoneCount(todos: Todo[]): string | undefined {
+export function formatDoneFraction(todos: Todo[]): string | undefined {
   if (todos.length === 0) return undefined;
   return `${todos.filter((todo) => todo.done).length}/${todos.length}`;
 }

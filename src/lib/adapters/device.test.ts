@@ -8,7 +8,7 @@ import type { DateTimePickerProps } from '@/lib/services/date-time-picker';
 
 import { deviceAlerts } from './alerts';
 import { deviceDateTimePicker } from './date-time-picker';
-import { phoneDevice } from './device';
+import { deviceAdapter } from './device';
 
 jest.mock('expo-localization', () => ({
   Weekday: { SUNDAY: 1, MONDAY: 2 },
@@ -29,7 +29,7 @@ test.each([
     .mocked(getCalendars)
     .mockReturnValue([{ firstWeekday, uses24hourClock: null, timeZone: null, calendar: null }]);
 
-  expect(phoneDevice.getLocale()).toEqual({
+  expect(deviceAdapter.getLocale()).toEqual({
     languageCodes: ['ko'],
     uses24HourClock: false,
     weekStart,

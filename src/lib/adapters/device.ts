@@ -4,7 +4,7 @@ import { Appearance, Linking } from 'react-native';
 
 import type { Device } from '@/lib/services/device';
 
-export const phoneDevice: Device = {
+export const deviceAdapter: Device = {
   getLocale() {
     const [calendar] = getCalendars();
     return {

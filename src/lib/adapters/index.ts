@@ -7,7 +7,7 @@ import { deviceAlerts } from './alerts';
 import { createDeviceCalendarReader } from './calendar-reader';
 import { deviceClock } from './clock';
 import { deviceDateTimePicker } from './date-time-picker';
-import { phoneDevice } from './device';
+import { deviceAdapter } from './device';
 import { createDeviceFileGateway } from './file-gateway';
 import { createDeviceLauncherShortcuts } from './launcher-shortcuts';
 import { createDeviceNotifier } from './notifier';
@@ -19,7 +19,7 @@ export function createDeviceServices(): Services {
     clock: deviceClock,
     createId: randomUUID,
     dateTimePicker: deviceDateTimePicker,
-    device: phoneDevice,
+    device: deviceAdapter,
     files: createDeviceFileGateway(),
     notifier: createDeviceNotifier(),
     shortcuts: createDeviceLauncherShortcuts(),

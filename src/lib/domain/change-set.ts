@@ -47,6 +47,17 @@ export function isChangeSetEmpty(changeSet: ChangeSet): boolean {
   return Object.values(changeSet).every((part) => (Array.isArray(part) ? !part.length : !part));
 }
 
+/** Whether each routine in `changeSet` has its goal, and each record its routine. */
+export function hasValidReferences(data: AppData, changeSet: ChangeSet): boolean {
+  const { goals = [], routines = [], records = [] } = changeSet;
+  const goalIds = new Set([...data.goals, ...goals].map(({ id }) => id));
+  const routineIds = new Set([...data.routines, ...routines].map(({ id }) => id));
+  return (
+    routines.every(({ goalId }) => goalIds.has(goalId)) &&
+    records.every(({ routineId }) => routineIds.has(routineId))
+  );
+}
+
 /** Returns new data in which every list, month and day that is not changed keeps its reference. */
 export function applyChangeSet(data: AppData, changeSet: ChangeSet): AppData {
   return {

@@ -12,8 +12,8 @@ export const MAX_DATE: LocalDate = '2100-12-31';
 export const DAYS_PER_WEEK = 7;
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
-const DAY_MS = 24 * HOUR_MS;
 const WEEKDAY_OF_EPOCH = 4;
 
 // History loops convert the same dates once for each routine, so both directions are cached.

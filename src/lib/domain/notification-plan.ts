@@ -56,8 +56,8 @@ export function planNotifications(data: AppData, context: PlanContext): PlannedN
     ...planTimerEnd(data),
   ].filter(({ fireAt }) => fireAt > context.now);
 
-  const runOutAt = Math.min(...routinePlans.map((plan) => plan.runOutAt));
-  return applyLimit(sortByFireAt(candidates), runOutAt, context.maxPendingCount);
+  const firstUnplannedFireAt = Math.min(...routinePlans.map((plan) => plan.firstUnplannedFireAt));
+  return applyLimit(sortByFireAt(candidates), firstUnplannedFireAt, context.maxPendingCount);
 }
 
 function sortByFireAt(notifications: PlannedNotification[]): PlannedNotification[] {
@@ -65,16 +65,20 @@ function sortByFireAt(notifications: PlannedNotification[]): PlannedNotification
 }
 
 /** The renewal notification takes the time of the first reminder that is left out. */
-function applyLimit(candidates: PlannedNotification[], runOutAt: number, maxCount: number) {
-  if (runOutAt === Infinity && candidates.length <= maxCount) return candidates;
-  const fireAt = Math.min(runOutAt, candidates[maxCount - 1]?.fireAt ?? Infinity);
+function applyLimit(
+  candidates: PlannedNotification[],
+  firstUnplannedFireAt: number,
+  maxCount: number,
+) {
+  if (firstUnplannedFireAt === Infinity && candidates.length <= maxCount) return candidates;
+  const fireAt = Math.min(firstUnplannedFireAt, candidates[maxCount - 1]?.fireAt ?? Infinity);
   return sortByFireAt([
     ...candidates.slice(0, maxCount - 1),
     { id: 'renewal', fireAt, content: { kind: 'renewal' }, actions: [] },
   ]);
 }
 
-/** `runOutAt` is the first reminder after the planned ones, or Infinity when there is none. */
+/** `firstUnplannedFireAt` is the first reminder after the planned ones, or Infinity when there is none. */
 function planRoutine(routine: Routine, records: RecordsByMonth, context: PlanContext) {
   const notifications: PlannedNotification[] = [];
   let occurrenceCount = 0;
@@ -84,12 +88,12 @@ function planRoutine(routine: Routine, records: RecordsByMonth, context: PlanCon
       .filter(({ fireAt }) => fireAt > context.now);
     if (!upcoming[0]) continue;
     if (occurrenceCount === OCCURRENCES_PER_ROUTINE) {
-      return { notifications, runOutAt: upcoming[0].fireAt };
+      return { notifications, firstUnplannedFireAt: upcoming[0].fireAt };
     }
     notifications.push(...upcoming);
     occurrenceCount += 1;
   }
-  return { notifications, runOutAt: Infinity };
+  return { notifications, firstUnplannedFireAt: Infinity };
 }
 
 function planReminder(reminder: Reminder, { timeZone }: PlanContext): PlannedNotification {

@@ -72,9 +72,15 @@ export function getDayTotals(
   return totals;
 }
 
-/** Returns done ÷ (due − skipped), or undefined when the divisor is 0. */
-export function getCompletionRate({ dueCount, doneCount, skippedCount }: Totals) {
-  return dueCount > skippedCount ? doneCount / (dueCount - skippedCount) : undefined;
+/** Returns due − skipped, the divisor of every rate and "3 of 4". */
+export function countExpectedOccurrences({ dueCount, skippedCount }: Totals): number {
+  return dueCount - skippedCount;
+}
+
+/** Returns undefined when the divisor is 0. */
+export function getCompletionRate(totals: Totals): number | undefined {
+  const expectedCount = countExpectedOccurrences(totals);
+  return expectedCount > 0 ? totals.doneCount / expectedCount : undefined;
 }
 
 export function countOpenOccurrences({ dueCount, doneCount, skippedCount }: Totals): number {

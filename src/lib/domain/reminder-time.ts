@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, shiftDate, type LocalDate, type LocalTime } from './dates';
+import { DAY_MS, HOUR_MS, MINUTE_MS, shiftDate, type LocalDate, type LocalTime } from './dates';
 import { getInstant } from './time-zone';
 
 export function getDayStartInstant(date: LocalDate, timeZone: string): number {
@@ -13,8 +13,7 @@ export function getReminderInstant(
   timeZone: string,
 ): number {
   const dayStart = getDayStartInstant(date, timeZone);
-  const hasClockChange =
-    getDayStartInstant(shiftDate(date, 1), timeZone) - dayStart !== 24 * HOUR_MS;
+  const hasClockChange = getDayStartInstant(shiftDate(date, 1), timeZone) - dayStart !== DAY_MS;
   const instant = hasClockChange
     ? getInstant(date, time, timeZone)
     : dayStart + Number(time.slice(0, 2)) * HOUR_MS + Number(time.slice(3)) * MINUTE_MS;

@@ -3,7 +3,7 @@ import { createDomainDriver } from '@test/domain-driver';
 
 import { listDates } from './dates';
 import { deleteGoal, reorderGoals, sortGoals } from './goal-changes';
-import { deleteRoutine, pauseRoutines, resumeRoutines } from './routine-changes';
+import { deleteRoutine, discardsProgress, pauseRoutines, resumeRoutines } from './routine-changes';
 
 describe('editing', () => {
   test('two Monday and Wednesday weeks keep their due days after a change to daily', () => {
@@ -87,6 +87,15 @@ describe('editing', () => {
       state: 'waiting',
       record: undefined,
     });
+  });
+
+  test('a new tracking type needs a confirmation for a day that was done before a flight west', () => {
+    const app = createDomainDriver({
+      routines: [buildRoutine()],
+      records: [buildRecord({ date: '2026-03-10' })],
+    });
+
+    expect(discardsProgress(app.getData(), app.getRoutine(), 'count', '2026-03-09')).toBe(true);
   });
 
   test('a later end date leaves the gap since the old end empty', () => {

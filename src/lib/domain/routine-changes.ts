@@ -1,4 +1,4 @@
-import { findById, findRecord, listRoutineRecords, type AppData } from './app-data';
+import { findById, listRoutineRecords, type AppData } from './app-data';
 import { mergeChangeSets, type ChangeContext, type ChangeSet } from './change-set';
 import type { LocalDate } from './dates';
 import { addPause, endPause, setRoutineArchived, type PausePeriod } from './inactive-ranges';
@@ -61,9 +61,11 @@ export function discardsProgress(
   trackingType: TrackingType,
   today: LocalDate,
 ): boolean {
-  const date = getEffectiveDate(routine, today);
-  const state = findRecord(data.records, { routineId: routine.id, date })?.state ?? 'waiting';
-  return trackingType !== routine.trackingType && state !== 'waiting';
+  // After travel to an earlier date, a later day can have progress too.
+  const records = listRoutineRecords(data.records, routine.id, getEffectiveDate(routine, today));
+  const isAffected = ({ date, state }: RoutineRecord) =>
+    state !== 'waiting' && (state !== 'skipped' || date === today);
+  return trackingType !== routine.trackingType && records.some(isAffected);
 }
 
 export function deleteRoutine(

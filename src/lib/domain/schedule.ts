@@ -25,10 +25,7 @@ export function isDateInRange(range: { startDate: string; endDate?: string }, da
   return date >= range.startDate && (range.endDate === undefined || date <= range.endDate);
 }
 
-function findInactiveRange(
-  routine: ScheduleHistory,
-  date: LocalDate,
-): InactiveRange | undefined {
+function findInactiveRange(routine: ScheduleHistory, date: LocalDate): InactiveRange | undefined {
   return routine.inactiveRanges.find((range) => isDateInRange(range, date));
 }
 

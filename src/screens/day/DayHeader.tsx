@@ -8,7 +8,7 @@ import { PageHeader } from '@/components/PageHeader';
 import { useTextTools } from '@/components/use-text-tools';
 import { WeekSelector } from '@/components/WeekSelector';
 import { countDaysBetween, shiftDate, type LocalDate } from '@/lib/domain/dates';
-import { getCompletionRate } from '@/lib/domain/occurrences';
+import { countExpectedOccurrences, getCompletionRate } from '@/lib/domain/occurrences';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday, selectWeekStart } from '@/store/selectors';
 import { SPACE } from '@/theme';
@@ -74,7 +74,7 @@ function RingDayCell({ date, isSelected, onSelect }: DayHeaderProps & { isSelect
   const today = useAppSelector(selectToday);
   const totals = useDayTotals(date);
   const rate = date <= today ? getCompletionRate(totals) : undefined;
-  const counts = { doneCount: totals.doneCount, totalCount: totals.dueCount - totals.skippedCount };
+  const counts = { doneCount: totals.doneCount, totalCount: countExpectedOccurrences(totals) };
 
   return (
     <DayCell

@@ -12,7 +12,11 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { useTextTools } from '@/components/use-text-tools';
 import type { LocalDate } from '@/lib/domain/dates';
-import { countOpenOccurrences, getCompletionRate } from '@/lib/domain/occurrences';
+import {
+  countExpectedOccurrences,
+  countOpenOccurrences,
+  getCompletionRate,
+} from '@/lib/domain/occurrences';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { skipRemaining } from '@/store/occurrences';
 import { selectCurrentStreak } from '@/store/streak-selectors';
@@ -24,7 +28,7 @@ export function DaySummary({ date }: { date: LocalDate }) {
   const { t } = useTranslation();
   const totals = useDayTotals(date);
   const rate = getCompletionRate(totals);
-  const counts = { doneCount: totals.doneCount, totalCount: totals.dueCount - totals.skippedCount };
+  const counts = { doneCount: totals.doneCount, totalCount: countExpectedOccurrences(totals) };
 
   return (
     <View style={styles.summary}>

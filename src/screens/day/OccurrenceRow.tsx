@@ -66,13 +66,13 @@ function RowContent({ occurrence, goalColor }: { occurrence: Occurrence; goalCol
     label: t(`occurrence.${type}`),
     onPress: () => dispatch(runCommand(key, { type })),
   }));
-  const spokenParts = captionParts.flatMap((part) => part.spokenText ?? []);
+  const accessibilityTexts = captionParts.flatMap((part) => part.accessibilityText ?? []);
 
   return (
     <SwipeRow actions={swipeActions}>
       <View style={styles.row}>
         <Touchable
-          label={[routine.title, ...spokenParts, t(getStateKey(occurrence))].join(', ')}
+          label={[routine.title, ...accessibilityTexts, t(getStateKey(occurrence))].join(', ')}
           accessibilityHint={tapCommand && t(TAP_HINT_KEYS[tapCommand])}
           actions={entryAction ? [...swipeActions, entryAction] : swipeActions}
           onPress={tapCommand ? () => dispatch(runCommand(key, { type: tapCommand })) : openSheet}

@@ -12,15 +12,15 @@ import { selectCurrentRoutineStreak } from '@/store/streak-selectors';
 
 const MIN_SHOWN_STREAK = 2;
 
-/** A part without `spokenText` is left out of the row's accessibility label. */
-type SpokenCaptionPart = CaptionPart & { spokenText?: string };
+/** A part without `accessibilityText` is left out of the row's accessibility label. */
+type AccessibleCaptionPart = CaptionPart & { accessibilityText?: string };
 
 /** Lists the facts under a routine's title. */
 export function useOccurrenceCaption(
   { routine, date, schedule, record }: Occurrence,
   { liveRecord, elapsedSeconds, isRunning }: ReturnType<typeof useLiveRecord>,
   accentColor: string,
-): SpokenCaptionPart[] {
+): AccessibleCaptionPart[] {
   const tools = useTextTools();
   const { t, formatter } = tools;
   const quota = useAppSelector(
@@ -35,16 +35,16 @@ export function useOccurrenceCaption(
   if (progress && isRunning) {
     const elapsed = { minutes: Math.floor(elapsedSeconds / 60), seconds: elapsedSeconds % 60 };
     return [
-      { text: progress, spokenText: progress },
+      { text: progress, accessibilityText: progress },
       { text: t('occurrence.elapsed', elapsed), tint: accentColor },
     ];
   }
 
-  const parts: SpokenCaptionPart[] = [
+  const parts: AccessibleCaptionPart[] = [
     progress,
     routine.startTime && formatter.formatTime(routine.startTime),
     quota && t('occurrence.quota', quota),
-  ].flatMap((text) => (text ? [{ text, spokenText: text }] : []));
+  ].flatMap((text) => (text ? [{ text, accessibilityText: text }] : []));
 
   if (routine.checklist.length > 0) {
     const checkedCount = routine.checklist.filter(({ id }) =>
@@ -54,14 +54,14 @@ export function useOccurrenceCaption(
     parts.push({
       icon: 'list-outline',
       text,
-      spokenText: `${t('common.checklist.title')} ${text}`,
+      accessibilityText: `${t('common.checklist.title')} ${text}`,
     });
   }
   if (streak >= MIN_SHOWN_STREAK) {
     parts.push({
       icon: 'flame-outline',
       text: String(streak),
-      spokenText: t('today.streak', { count: streak }),
+      accessibilityText: t('today.streak', { count: streak }),
     });
   }
   if (record?.note) parts.push({ icon: 'document-text-outline', text: t('common.note') });

@@ -19,13 +19,14 @@ export function OccurrenceNotes({ occurrence }: { occurrence: Occurrence }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isEditable = isCommandAllowed(occurrence, 'setNote', useAppSelector(selectToday));
-  const [initialNote] = useState(record?.note);
+  const [typedNote, setTypedNote] = useState(record?.note);
   const [noteError, setNoteError] = useState<string>();
   const key = { routineId: routine.id, date };
 
   // The sheet has no Save and can be swiped away, so each keystroke is stored.
   function saveNote(note: string) {
     const issue = noteSchema.safeParse(note).error?.issues[0];
+    setTypedNote(note);
     setNoteError(issue && describeIssue(issue, t));
     if (!issue) void dispatch(runCommand(key, { type: 'setNote', note }));
   }
@@ -48,7 +49,7 @@ export function OccurrenceNotes({ occurrence }: { occurrence: Occurrence }) {
         <NoteInput
           label={t('occurrence.dayNote')}
           placeholder={t('occurrence.addDayNote')}
-          defaultValue={initialNote}
+          text={typedNote}
           error={noteError}
           onChangeText={saveNote}
         />

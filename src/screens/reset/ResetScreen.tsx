@@ -59,6 +59,7 @@ export function ResetScreen() {
         <Card>
           <TextField
             label={prompt}
+            text={typedText}
             placeholder={t('backup.reset.placeholder')}
             autoCapitalize="characters"
             autoCorrect={false}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldError } from '@/components/FieldError';
@@ -18,7 +17,6 @@ type TextRowProps = {
 
 export function TextRow({ name, icon, label, placeholder }: TextRowProps) {
   const { value, onChange, error } = useRoutineField(name);
-  const [initialValue] = useState(value);
 
   return (
     <View style={styles.container}>
@@ -29,7 +27,7 @@ export function TextRow({ name, icon, label, placeholder }: TextRowProps) {
           scale="fixed"
           label={label}
           placeholder={placeholder}
-          defaultValue={initialValue}
+          text={value}
           autoCapitalize={name === 'unit' ? 'none' : 'sentences'}
           enterKeyHint="done"
           onChangeText={onChange}

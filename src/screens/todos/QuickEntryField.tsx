@@ -26,7 +26,7 @@ export function QuickEntryField({ inputRef, onFocus, onSubmit, onDismiss }: Quic
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
   // The input is uncontrolled, so the title of a failed save returns to it by a remount.
-  const [restored, setRestored] = useState({ key: 0, text: '' });
+  const [inputKey, setInputKey] = useState(0);
   const hasText = text.trim() !== '';
 
   function handleChangeText(nextText: string) {
@@ -47,7 +47,7 @@ export function QuickEntryField({ inputRef, onFocus, onSubmit, onDismiss }: Quic
     setText('');
     if (await onSubmit(title.data)) return;
     setText(text);
-    setRestored({ key: restored.key + 1, text });
+    setInputKey(inputKey + 1);
   }
 
   return (
@@ -56,14 +56,13 @@ export function QuickEntryField({ inputRef, onFocus, onSubmit, onDismiss }: Quic
       <View style={styles.pill}>
         <TextField
           scale="fixed"
-          key={restored.key}
+          key={inputKey}
           ref={inputRef}
           label={t('todos.quickEntry.label')}
           placeholder={t('todos.quickEntry.placeholder')}
-          defaultValue={restored.text}
+          text={text}
           enterKeyHint="done"
           submitBehavior="submit"
-          blurOnSubmit={false}
           onFocus={onFocus}
           onChangeText={handleChangeText}
           // Unlike `onKeyPress`, this does not fire for a return key that confirms a composition.

@@ -31,6 +31,7 @@ export function SearchField({ query, onChange }: SearchFieldProps) {
         scale="fixed"
         ref={input}
         role="searchbox"
+        text={query}
         label={t('todos.search.label')}
         placeholder={t('todos.search.label')}
         enterKeyHint="search"

@@ -13,7 +13,7 @@ import { PAGE_CONTENT_STYLE } from '@/components/Page';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useServices } from '@/components/services-context';
 import { SwipeableTodoRow } from '@/components/todos/SwipeableTodoRow';
-import { describeDoneCount } from '@/components/todos/todo-caption';
+import { formatDoneFraction } from '@/components/todos/todo-caption';
 import { LONG_PRESS_DELAY_MS } from '@/components/todos/TodoRow';
 import { WeekSelector } from '@/components/WeekSelector';
 import { useFormatter } from '@/i18n/use-formatter';
@@ -60,7 +60,7 @@ export function TodoList({ date, bottomInset, onDateChange }: TodoListProps) {
       case 'overdueHeader':
         return <OverdueHeader />;
       case 'dayHeader':
-        return <DayHeader date={date} />;
+        return <TodoDayHeader date={date} />;
       case 'overdueTodo':
         return (
           <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
@@ -103,7 +103,7 @@ export function TodoList({ date, bottomInset, onDateChange }: TodoListProps) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[PAGE_CONTENT_STYLE, { paddingBottom: bottomInset + SPACE.lg }]}
       ListHeaderComponent={<WeekHeader date={date} onDateChange={onDateChange} />}
-      ListFooterComponent={dayTodos.length === 0 ? <EmptyDay /> : null}
+      ListFooterComponent={dayTodos.length === 0 ? <EmptyTodoDay /> : null}
     />
   );
 }
@@ -138,14 +138,14 @@ function OverdueHeader() {
   return <SectionHeader title={t('todos.overdue.title')} color="error" action={moveButton} />;
 }
 
-function DayHeader({ date }: { date: LocalDate }) {
+function TodoDayHeader({ date }: { date: LocalDate }) {
   const { formatRelativeDate } = useFormatter();
   const today = useAppSelector(selectToday);
-  const doneCount = useAppSelector((state) => describeDoneCount(selectDayTodos(state, date)));
+  const doneCount = useAppSelector((state) => formatDoneFraction(selectDayTodos(state, date)));
   return <SectionHeader title={formatRelativeDate(date, today)} detail={doneCount} />;
 }
 
-function EmptyDay() {
+function EmptyTodoDay() {
   const { t } = useTranslation();
   const { calendar } = useServices();
   return (
