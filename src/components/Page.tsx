@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppDispatch } from '@/store/hooks';
+import { undoDismissed } from '@/store/toast-slice';
 import { GUTTER, SPACE, useTheme } from '@/theme';
 
 import { ToastHost } from './ToastHost';
@@ -17,11 +19,17 @@ type PageProps = {
 /** The root of every route: background, safe areas and toasts. */
 export function Page({ kind, toastOffset = 0, children }: PageProps) {
   const { palette } = useTheme();
+  const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   // An iOS modal is a card under the status bar; an Android modal fills the screen.
   const isBelowStatusBar = kind === 'sheet' || (kind === 'modal' && Platform.OS === 'ios');
   const paddingTop = (isBelowStatusBar ? 0 : insets.top) + SPACE.sm;
   const paddingBottom = kind === 'tab' ? 0 : insets.bottom;
+
+  // On a newly opened page, an earlier Undo would seem to belong to that page.
+  useEffect(() => {
+    if (kind !== 'tab') dispatch(undoDismissed());
+  }, [dispatch, kind]);
 
   return (
     <View style={[styles.page, { backgroundColor: palette.background, paddingTop, paddingBottom }]}>

@@ -1,10 +1,10 @@
 import type { LocalDate } from '@/lib/domain/dates';
-import type { InactiveRange } from '@/lib/domain/routine-schema';
+import type { PausePeriod } from '@/lib/domain/inactive-ranges';
 
 import type { TextTools } from './describe-schedule';
 
 /** Returns "Paused until Jan 20", "Pauses from Feb 1" and the like. */
-export function describePause(pause: InactiveRange, today: LocalDate, { t, formatter }: TextTools) {
+export function describePause(pause: PausePeriod, today: LocalDate, { t, formatter }: TextTools) {
   const startDate = formatter.formatNearDate(pause.startDate, 'short', today);
   const endDate = pause.endDate && formatter.formatNearDate(pause.endDate, 'short', today);
   if (pause.startDate <= today) {

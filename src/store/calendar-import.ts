@@ -1,17 +1,17 @@
 import { i18n } from '@/i18n';
+import type { DateRange } from '@/lib/domain/dates';
 import {
   importCandidates,
   listImportCandidates,
   type CalendarEntry,
   type ImportCandidate,
-  type ImportRange,
   type ImportSource,
 } from '@/lib/domain/calendar-import';
 
 import type { AppThunk } from '.';
 import { saveChanges, type SaveThunk } from './save';
 
-export type CalendarQuery = { range: ImportRange; requestsPermission: boolean };
+export type CalendarQuery = { range: DateRange; requestsPermission: boolean };
 export type CalendarContent = { candidates: ImportCandidate[]; deniedSources: ImportSource[] };
 
 /** Reads every source that the user allows. It rejects when the device fails to read one. */

@@ -1,3 +1,5 @@
+import { i18n } from '@/i18n';
+import { describePause } from '@/i18n/describe-pause';
 import { mergeChangeSets } from '@/lib/domain/change-set';
 import { createGoal } from '@/lib/domain/goal-changes';
 import type { GoalDraft } from '@/lib/domain/goal-schema';
@@ -5,7 +7,9 @@ import * as routineChanges from '@/lib/domain/routine-changes';
 import type { PauseDraft, RoutineDraft } from '@/lib/domain/routine-schema';
 
 import { saveChanges, type SaveThunk } from './save';
+import { selectFormatter, selectToday } from './selectors';
 import { saveSafetySnapshot } from './snapshots';
+import { toastShown } from './toast-slice';
 
 /** With `newGoal`, the goal is created in the same commit and replaces `draft.goalId`. */
 export function saveRoutine(
@@ -33,10 +37,19 @@ export function deleteRoutine(routineId: string, options: { keepRecords: boolean
     );
 }
 
+/** A toast confirms the pause, because one that starts later changes nothing on Today yet. */
 export function pauseRoutines({ routineIds, ...period }: PauseDraft): SaveThunk {
-  return saveChanges((data, context) =>
-    routineChanges.pauseRoutines(data, routineIds, period, context),
-  );
+  return async (dispatch, getState) => {
+    const isStored = await dispatch(
+      saveChanges((data, context) =>
+        routineChanges.pauseRoutines(data, routineIds, period, context),
+      ),
+    );
+    const tools = { t: i18n.t, formatter: selectFormatter(getState()) };
+    if (isStored)
+      dispatch(toastShown({ message: describePause(period, selectToday(getState()), tools) }));
+    return isStored;
+  };
 }
 
 export function resumeRoutines(routineIds: string[]): SaveThunk {

@@ -14,6 +14,7 @@ import {
 import type { AppThunk, RootState } from '.';
 import { runCommand } from './occurrences';
 import { saveChanges, type SaveThunk } from './save';
+import { selectFormatter } from './selectors';
 
 /** The instant at which the running timer reaches its target, if one runs and has not yet. */
 export function selectTimerTargetInstant(state: RootState): number | undefined {
@@ -45,14 +46,17 @@ export function reviewRunningTimer(): AppThunk<Promise<unknown>> {
     if (!(await dispatch(updateRunningTimer(pauseTimer)))) return;
     const elapsedMinutes = Math.floor(getElapsedMs(timer.record, now) / MINUTE_MS);
     const expectedMinutes = getExpectedMinutes(timer);
+    const { formatDuration } = selectFormatter(getState());
     const choice = await alerts.showAlert({
       title: i18n.t('occurrence.forgotten.title'),
       message: i18n.t('occurrence.forgotten.message', { title: timer.routine.title }),
-      cancelLabel: i18n.t('occurrence.forgotten.keep', { minutes: elapsedMinutes }),
+      cancelLabel: i18n.t('occurrence.forgotten.keep', {
+        duration: formatDuration(elapsedMinutes),
+      }),
       actions: [
         {
           id: 'expected',
-          label: i18n.t('occurrence.forgotten.keep', { minutes: expectedMinutes }),
+          label: i18n.t('occurrence.forgotten.keep', { duration: formatDuration(expectedMinutes) }),
         },
       ],
     });

@@ -12,6 +12,7 @@ export const toastSlice = createSlice({
   reducers: {
     toastShown: (_toast, action: PayloadAction<Omit<Toast, 'undoChanges'>>) => action.payload,
     toastDismissed: () => null,
+    undoDismissed: (toast) => (toast?.undoChanges ? null : toast),
   },
   extraReducers: (builder) => {
     // Any later change dismisses the toast, because its Undo would overwrite that change.
@@ -23,4 +24,4 @@ export const toastSlice = createSlice({
   },
 });
 
-export const { toastShown, toastDismissed } = toastSlice.actions;
+export const { toastShown, toastDismissed, undoDismissed } = toastSlice.actions;

@@ -15,17 +15,16 @@ export const selectDayTodos = (state: RootState, date: LocalDate) =>
 
 export const selectOverdueTodos = createSelector([selectTodos, selectToday], listOverdueTodos);
 
+/** A toast confirms a new todo, whose row may be on another date or behind the keyboard. */
 export function saveTodo(todoId: string | undefined, edit: todoChanges.TodoEdit): SaveThunk {
-  return saveChanges((data, context) => todoChanges.saveTodo(data, todoId, edit, context));
+  return saveChanges(
+    (data, context) => todoChanges.saveTodo(data, todoId, edit, context),
+    todoId ? undefined : i18n.t('todos.toast.added', { title: edit.title }),
+  );
 }
 
-/** Adds a todo from quick entry. The toast confirms it, since the keyboard may cover its row. */
 export function addTodo(fields: Pick<Todo, 'title' | 'date' | 'time'>): SaveThunk {
-  const edit = { ...fields, done: false, reminderEnabled: false, checklist: [] };
-  return saveChanges(
-    (data, context) => todoChanges.saveTodo(data, undefined, edit, context),
-    i18n.t('todos.toast.added', { title: fields.title }),
-  );
+  return saveTodo(undefined, { ...fields, done: false, reminderEnabled: false, checklist: [] });
 }
 
 export function setTodoDone({ id, title }: Todo, done: boolean): SaveThunk {

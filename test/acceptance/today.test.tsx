@@ -85,6 +85,23 @@ describe('recording', () => {
     expect(screen.getAllByText('Skipped')).toHaveLength(2);
   });
 
+  test('a day on which everything is skipped says so', async () => {
+    await launchWith([STRETCH]);
+
+    await runAccessibilityAction(/^Stretch,/, 'Skip');
+
+    expect(screen.getByText('All skipped')).toBeOnTheScreen();
+  });
+
+  test('Undo does not follow into the sheet of another routine', async () => {
+    await launchWith([STRETCH, WATER]);
+    await press(/^Stretch,/);
+
+    await press('Details of Water');
+
+    expect(screen.queryByLabelText('Undo')).toBeNull();
+  });
+
   test('a note typed in the sheet is stored without a Save', async () => {
     const services = await launchWith([STRETCH]);
 
@@ -115,12 +132,15 @@ describe('the timer', () => {
     expect(screen.getByLabelText('Walk, 1/1 min, Done')).toBeOnTheScreen();
   });
 
-  test.each([540, 30])('found after nine hours can keep %i minutes', async (minutes) => {
+  test.each([
+    [540, 'Keep 9 h'],
+    [30, 'Keep 30 min'],
+  ])('found after nine hours can keep %i minutes', async (minutes, buttonLabel) => {
     const services = await launchWith([WALK]);
     await press(/^Walk,/);
     await relaunchApp(services, `${TODAY}T19:00:00Z`);
 
-    await pressAlertButton(services, `Keep ${minutes} min`);
+    await pressAlertButton(services, buttonLabel);
 
     expect(screen.getByLabelText(`Walk, ${minutes}/30 min, Done`)).toBeOnTheScreen();
   });
@@ -230,7 +250,7 @@ describe('pausing', () => {
     await press('Select all');
     await press('Pause');
 
-    expect(screen.getAllByText('Paused until you resume')).toHaveLength(2);
+    expect(screen.getAllByLabelText('Resume')).toHaveLength(2);
     expect(screen.getByText('No routines today')).toBeOnTheScreen();
   });
 

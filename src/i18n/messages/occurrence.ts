@@ -33,7 +33,7 @@ export const occurrence = defineMessages({
       title: 'Was the timer left running?',
       message:
         '“{{title}}” ran well past its target, so it was paused. How much time do you want to keep?',
-      keep: 'Keep {{minutes}} min',
+      keep: 'Keep {{duration}}',
     },
   },
   ko: {
@@ -67,7 +67,7 @@ export const occurrence = defineMessages({
     forgotten: {
       title: '타이머 끄는 걸 잊으셨나요?',
       message: '‘{{title}}’ 타이머가 목표 시간을 한참 넘겨 일시정지했어요. 얼마나 기록할까요?',
-      keep: '{{minutes}}분 기록',
+      keep: '{{duration}} 기록',
     },
   },
   ja: {
@@ -102,7 +102,7 @@ export const occurrence = defineMessages({
       title: 'タイマーを止め忘れましたか？',
       message:
         '「{{title}}」が目標時間を大きく超えたため、一時停止しました。どちらの時間を記録しますか？',
-      keep: '{{minutes}}分を記録',
+      keep: '{{duration}}を記録',
     },
   },
 });

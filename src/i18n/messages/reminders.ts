@@ -41,7 +41,7 @@ export const reminders = defineMessages({
     channelName: '알림 및 타이머',
     dueToday: '오늘 할 일이에요',
     target: '목표 {{amount}}',
-    timerEnd: '목표 {{duration}} 달성! 일시 정지할 때까지 타이머는 계속돼요.',
+    timerEnd: '목표 {{duration}} 달성! 일시정지할 때까지 타이머는 계속돼요.',
     renewal: {
       title: '알림을 계속 받으세요',
       body: 'Dayleaf를 열면 다음 알림이 예약돼요.',
@@ -72,12 +72,12 @@ export const reminders = defineMessages({
     },
   },
   ja: {
-    channelName: 'リマインダーとタイマー',
+    channelName: '通知とタイマー',
     dueToday: '今日のToDoです',
     target: '目標 {{amount}}',
     timerEnd: '目標の{{duration}}を達成しました。一時停止するまでタイマーは続きます。',
     renewal: {
-      title: 'リマインダーを続けましょう',
+      title: '通知を続けましょう',
       body: 'Dayleafを開くと、この先の通知が予約されます。',
     },
     actions: { complete: '完了', increment: '+1', snooze: '10分後に再通知', skip: 'スキップ' },
@@ -87,7 +87,7 @@ export const reminders = defineMessages({
       snooze: '「{{title}}」を10分後に再通知します',
       skip: '「{{title}}」をスキップしました',
     },
-    banner: '通知がオフのため、リマインダーは届きません。',
+    banner: '端末の設定で通知がオフのため、お知らせできません。',
     allow: '許可する',
     settings: {
       title: '通知',
@@ -95,7 +95,7 @@ export const reminders = defineMessages({
       explanation: {
         granted: 'ルーティンやToDoの時間と、タイマーの目標達成をお知らせします。',
         denied:
-          'リマインダーは保存されています。端末の設定でDayleafの通知をオンにすると届くようになります。',
+          '通知の設定は保存されています。端末の設定でDayleafの通知をオンにすると届くようになります。',
         undetermined:
           '通知を許可すると、ルーティンやToDoの時間と、タイマーの目標達成をお知らせします。',
       },

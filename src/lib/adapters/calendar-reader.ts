@@ -2,8 +2,8 @@ import { isRunningInExpoGo } from 'expo';
 import * as Calendar from 'expo-calendar';
 import { Platform } from 'react-native';
 
-import type { CalendarEntry, ImportRange } from '@/lib/domain/calendar-import';
-import { shiftDate } from '@/lib/domain/dates';
+import type { CalendarEntry } from '@/lib/domain/calendar-import';
+import { shiftDate, type DateRange } from '@/lib/domain/dates';
 import { getInstant, getLocalDate, getLocalTime } from '@/lib/domain/time-zone';
 import type { CalendarReader } from '@/lib/services/calendar-reader';
 
@@ -50,7 +50,7 @@ function convertReminder(reminder: Calendar.ExpoCalendarReminder, timeZone: stri
   };
 }
 
-async function listEvents(range: ImportRange, timeZone: string): Promise<CalendarEntry[]> {
+async function listEvents(range: DateRange, timeZone: string): Promise<CalendarEntry[]> {
   // Without an entity type, iOS requires both permissions.
   const calendars = await Calendar.getCalendars(Calendar.EntityTypes.EVENT);
   // One extra day on each side covers all-day events that are stored in UTC.

@@ -1,6 +1,12 @@
 import type { AppData, MonthTodos, TodosByMonth } from './app-data';
 import type { ChangeContext, ChangeSet } from './change-set';
-import { compareTimes, getLaterDate, type LocalDate, type LocalTime } from './dates';
+import {
+  compareTimes,
+  getLaterDate,
+  type LocalDate,
+  type LocalTime,
+  type DateRange,
+} from './dates';
 import { MAX_LENGTH } from './limits';
 import { memoizeByReference } from './memoize';
 import { trimOptionalText, truncateText } from './text';
@@ -8,9 +14,6 @@ import { createTodo } from './todo-changes';
 import type { Todo } from './todo-schema';
 
 export type ImportSource = Exclude<Todo['source'], 'manual'>;
-
-/** Both dates are included. */
-export type ImportRange = { startDate: LocalDate; endDate: LocalDate };
 
 /** An event or a reminder of the device, in local dates. */
 export type CalendarEntry = {
@@ -30,9 +33,9 @@ export type CalendarEntry = {
 export type ImportCandidate = Pick<Todo, 'title' | 'date' | 'time' | 'note'> &
   Pick<CalendarEntry, 'source' | 'sourceId'>;
 
-type CandidateOptions = { range: ImportRange; today: LocalDate; fallbackTitle: string };
+type CandidateOptions = { range: DateRange; today: LocalDate; fallbackTitle: string };
 
-function isEntryInRange({ date, lastDate }: CalendarEntry, range: ImportRange): boolean {
+function isEntryInRange({ date, lastDate }: CalendarEntry, range: DateRange): boolean {
   return date === undefined || (date <= range.endDate && (lastDate ?? date) >= range.startDate);
 }
 

@@ -4,6 +4,8 @@ export type LocalDate = string;
 export type LocalTime = string;
 /** A calendar month, as `YYYY-MM`. */
 export type MonthKey = string;
+/** Both ends are included. */
+export type DateRange = { startDate: LocalDate; endDate: LocalDate };
 /** 0 is Sunday and 1 is Monday. */
 export type WeekStart = 0 | 1;
 

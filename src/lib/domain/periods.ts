@@ -10,13 +10,12 @@ import {
   type LocalDate,
   type MonthKey,
   type WeekStart,
+  type DateRange,
 } from './dates';
 
 export const PERIOD_UNITS = ['day', 'week', 'month', 'year'] as const;
 
 export type PeriodUnit = (typeof PERIOD_UNITS)[number];
-/** Both ends are included. */
-export type DateRange = { startDate: LocalDate; endDate: LocalDate };
 export type Period = DateRange & { unit: PeriodUnit };
 
 /** Returns the day, week, month or year that contains `date`. */

@@ -3,11 +3,18 @@ import fc from 'fast-check';
 import { applyEvent, editArbitrary, historyArbitrary } from '@test/arbitraries';
 
 import type { AppData } from './app-data';
-import { getFirstDateOfWeek, getWeekday, listDates, shiftDate, type LocalDate } from './dates';
+import {
+  getFirstDateOfWeek,
+  getWeekday,
+  listDates,
+  shiftDate,
+  type LocalDate,
+  type DateRange,
+} from './dates';
 import { getDayMark } from './day-marks';
 import { findFirstDueDate } from './history';
 import { getDayTotals, getOccurrence, type Occurrence, type Totals } from './occurrences';
-import { getPeriod, PERIOD_UNITS, type DateRange } from './periods';
+import { getPeriod, PERIOD_UNITS } from './periods';
 import { getProgress, getTarget } from './records';
 import type { Routine } from './routine-schema';
 import { countConsecutiveWeeksMet, getRoutineStatistics } from './routine-statistics';

@@ -1,5 +1,11 @@
 import type { MonthTodos, TodosByMonth } from './app-data';
-import { getEarlierDate, getMonthKey, type LocalDate, type WeekStart } from './dates';
+import {
+  getEarlierDate,
+  getMonthKey,
+  type LocalDate,
+  type WeekStart,
+  type DateRange,
+} from './dates';
 import type { Goal } from './goal-schema';
 import {
   findFirstDueDate,
@@ -11,13 +17,7 @@ import {
 } from './history';
 import { memoizeByReference } from './memoize';
 import { getCompletionRate, type Totals } from './occurrences';
-import {
-  getPreviousPeriod,
-  listMonths,
-  listSubPeriods,
-  type DateRange,
-  type Period,
-} from './periods';
+import { getPreviousPeriod, listMonths, listSubPeriods, type Period } from './periods';
 import { isDateInRange } from './schedule';
 
 // 57 ÷ 200 × 100 is 28.499999999999996 in floating point, and must round up to 29.

@@ -1,4 +1,5 @@
-import type { CalendarEntry, ImportRange, ImportSource } from '@/lib/domain/calendar-import';
+import type { DateRange } from '@/lib/domain/dates';
+import type { CalendarEntry, ImportSource } from '@/lib/domain/calendar-import';
 
 /** Read-only access to the device's calendars and reminder lists. */
 export type CalendarReader = {
@@ -10,5 +11,5 @@ export type CalendarReader = {
   /** Shows the system prompt if the system still allows one, and resolves like `hasPermission`. */
   requestPermission(source: ImportSource): Promise<boolean>;
   /** Rejects without permission. The result may also hold entries outside `range`. */
-  listEntries(source: ImportSource, range: ImportRange, timeZone: string): Promise<CalendarEntry[]>;
+  listEntries(source: ImportSource, range: DateRange, timeZone: string): Promise<CalendarEntry[]>;
 };

@@ -2,13 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/Card';
 import { DateTimeRow } from '@/components/DateTimeRow';
-import type { ImportRange } from '@/lib/domain/calendar-import';
-import { clampDate, countDaysBetween, shiftDate, type LocalDate } from '@/lib/domain/dates';
+import {
+  clampDate,
+  countDaysBetween,
+  shiftDate,
+  type LocalDate,
+  type DateRange,
+} from '@/lib/domain/dates';
 
 type RangeFieldsProps = {
-  range: ImportRange;
+  range: DateRange;
   isTooLong: boolean;
-  onChange: (range: ImportRange) => void;
+  onChange: (range: DateRange) => void;
 };
 
 export function RangeFields({ range, isTooLong, onChange }: RangeFieldsProps) {

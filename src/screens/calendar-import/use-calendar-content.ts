@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useForeground } from '@/components/use-foreground';
-import type { ImportRange } from '@/lib/domain/calendar-import';
-import { clampDate, countDaysBetween, shiftDate } from '@/lib/domain/dates';
+import { clampDate, countDaysBetween, shiftDate, type DateRange } from '@/lib/domain/dates';
 import { readCalendar, type CalendarContent, type CalendarQuery } from '@/store/calendar-import';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
@@ -51,7 +50,7 @@ export function useCalendarContent() {
   return {
     range,
     state: getState(),
-    setRange: (nextRange: ImportRange) => setQuery({ range: nextRange, requestsPermission: false }),
+    setRange: (nextRange: DateRange) => setQuery({ range: nextRange, requestsPermission: false }),
     retryRead() {
       setResponse(undefined);
       setQuery({ range, requestsPermission: true });

@@ -11,11 +11,13 @@ import { ListRow } from '@/components/ListRow';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { useTextTools } from '@/components/use-text-tools';
+import { describeDoneCount } from '@/i18n/describe-totals';
 import type { LocalDate } from '@/lib/domain/dates';
 import {
   countExpectedOccurrences,
   countOpenOccurrences,
   getCompletionRate,
+  type Totals,
 } from '@/lib/domain/occurrences';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { skipRemaining } from '@/store/occurrences';
@@ -25,27 +27,42 @@ import { GUTTER, SPACE } from '@/theme';
 import { useDayTotals } from './use-day-totals';
 
 export function DaySummary({ date }: { date: LocalDate }) {
-  const { t } = useTranslation();
   const totals = useDayTotals(date);
-  const rate = getCompletionRate(totals);
-  const counts = { doneCount: totals.doneCount, totalCount: countExpectedOccurrences(totals) };
 
   return (
     <View style={styles.summary}>
-      <View accessible aria-label={t('today.progress', counts)} style={styles.figure}>
-        {rate === 1 && <Icon name="leaf" size="small" color="primary" />}
-        <Text variant="section" color="primary" scale="heading">
-          {rate === 1 ? t('today.allDone') : `${counts.doneCount} / ${counts.totalCount}`}
-        </Text>
-        {rate !== 1 && (
-          <Text variant="subtitle" color="onSurfaceVariant" scale="heading">
-            {t('today.doneSuffix')}
-          </Text>
-        )}
-      </View>
-      <ProgressBar ratio={rate ?? 0} style={styles.bar} />
+      <DoneCount totals={totals} />
+      <ProgressBar ratio={getCompletionRate(totals) ?? 0} style={styles.bar} />
       <CurrentStreak />
       <DayMenu date={date} canSkip={countOpenOccurrences(totals) > 0} />
+    </View>
+  );
+}
+
+function DoneCount({ totals }: { totals: Totals }) {
+  const tools = useTextTools();
+  const { t } = tools;
+  const counts = { doneCount: totals.doneCount, totalCount: countExpectedOccurrences(totals) };
+  const isAllDone = counts.doneCount === counts.totalCount;
+
+  if (counts.totalCount === 0) {
+    return (
+      <Text variant="subtitle" color="onSurfaceVariant" scale="heading">
+        {describeDoneCount(totals, tools)}
+      </Text>
+    );
+  }
+  return (
+    <View accessible aria-label={t('today.progress', counts)} style={styles.figure}>
+      {isAllDone && <Icon name="leaf" size="small" color="primary" />}
+      <Text variant="section" color="primary" scale="heading">
+        {isAllDone ? t('today.allDone') : `${counts.doneCount} / ${counts.totalCount}`}
+      </Text>
+      {!isAllDone && (
+        <Text variant="subtitle" color="onSurfaceVariant" scale="heading">
+          {t('today.doneSuffix')}
+        </Text>
+      )}
     </View>
   );
 }

@@ -61,7 +61,7 @@ export function useOccurrenceCaption(
     parts.push({
       icon: 'flame-outline',
       text: String(streak),
-      accessibilityText: t('today.streak', { count: streak }),
+      accessibilityText: t('today.routineStreak', { number: streak }),
     });
   }
   if (record?.note) parts.push({ icon: 'document-text-outline', text: t('common.note') });
