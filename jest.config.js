@@ -24,11 +24,7 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/lib/adapters/**/*.test.ts'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    moduleNameMapper: {
-      ...moduleNameMapper,
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/lib/module/components/ReanimatedSwipeable',
-    },
+    moduleNameMapper,
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',

@@ -22,19 +22,25 @@ export function Caption({ parts, numberOfLines = 3 }: CaptionProps) {
 
   return (
     <Text variant="caption" color="onSurfaceVariant" numberOfLines={numberOfLines}>
-      {visibleParts.map(({ text, icon, color = 'onSurfaceVariant', tint }, index) => (
+      {visibleParts.map(({ text, icon, color, tint }, index) => (
         <Fragment key={index}>
           {index > 0 && ' · '}
-          {icon && <Icon name={icon} size="caption" color={color} tint={tint} />}
+          {icon && (
+            <Icon name={icon} size="caption" color={color ?? 'onSurfaceVariant'} tint={tint} />
+          )}
           {icon && '\u00A0'}
-          <Text
-            variant={tint ? 'captionStrong' : 'caption'}
-            color={color}
-            tint={tint}
-            isTabular={!!tint}
-          >
-            {text}
-          </Text>
+          {color || tint ? (
+            <Text
+              variant={tint ? 'captionStrong' : 'caption'}
+              color={color}
+              tint={tint}
+              isTabular={!!tint}
+            >
+              {text}
+            </Text>
+          ) : (
+            text
+          )}
         </Fragment>
       ))}
     </Text>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
@@ -5,28 +6,38 @@ import { useAnimatedValue } from './use-animated-value';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const PATH_LENGTH = 22;
+const TICK = {
+  d: 'M5 12.5l4.5 4.5L19 7',
+  fill: 'none',
+  strokeWidth: 2.4,
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+} as const;
 
 type CheckmarkProps = { isDrawn: boolean; size: number; color: string };
 
-/** A tick that draws itself in when `isDrawn` becomes true. */
+/** A tick that draws itself in when `isDrawn` becomes true. Until then it animates nothing. */
 export function Checkmark({ isDrawn, size, color }: CheckmarkProps) {
-  const progress = useAnimatedValue(Number(isDrawn));
-  const animatedProps = useAnimatedProps(() => ({
-    strokeDashoffset: PATH_LENGTH * (1 - progress.get()),
-  }));
+  const [wasEverHidden, setWasEverHidden] = useState(!isDrawn);
+  if (!isDrawn && !wasEverHidden) setWasEverHidden(true);
+  if (!isDrawn) return null;
 
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" opacity={Number(isDrawn)}>
-      <AnimatedPath
-        d="M5 12.5l4.5 4.5L19 7"
-        fill="none"
-        stroke={color}
-        strokeWidth={2.4}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-        strokeDasharray={PATH_LENGTH}
-        animatedProps={animatedProps}
-      />
+    <Svg width={size} height={size} viewBox="0 0 24 24">
+      {wasEverHidden ? <AnimatedTick color={color} /> : <Path {...TICK} stroke={color} />}
     </Svg>
+  );
+}
+
+function AnimatedTick({ color }: { color: string }) {
+  const offset = useAnimatedValue(0, PATH_LENGTH);
+  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: offset.get() }));
+  return (
+    <AnimatedPath
+      {...TICK}
+      stroke={color}
+      strokeDasharray={PATH_LENGTH}
+      animatedProps={animatedProps}
+    />
   );
 }

@@ -76,7 +76,7 @@ export function DayCell(props: DayCellProps) {
           {dayNumber}
         </View>
       ) : (
-        <ProgressRing ratio={ringRatio} size={CIRCLE_SIZE} strokeWidth={2.5}>
+        <ProgressRing ratio={ringRatio} size={CIRCLE_SIZE} strokeWidth={3}>
           {dayNumber}
         </ProgressRing>
       )}

@@ -1,61 +1,82 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
-import { useTheme } from '@/theme';
+import { CORNER, useTheme } from '@/theme';
 
 import { useAnimatedValue } from './use-animated-value';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-type ProgressRingProps = {
+type ArcProps = {
   /** From 0 to 1. */
   ratio: number;
   size: number;
   strokeWidth: number;
   color?: string;
-  trackColor?: string;
-  children?: ReactNode;
 };
 
-export function ProgressRing(props: ProgressRingProps) {
-  const { ratio, size, strokeWidth, color, trackColor, children } = props;
+type ProgressRingProps = ArcProps & { trackColor?: string; children?: ReactNode };
+
+/** An empty ring is a plain border, so a list of waiting routines draws no SVG. */
+export function ProgressRing({ trackColor, children, ...arc }: ProgressRingProps) {
+  const { ratio, size, strokeWidth } = arc;
   const { palette } = useTheme();
-  const circle = {
-    cx: size / 2,
-    cy: size / 2,
-    r: (size - strokeWidth) / 2,
-    strokeWidth,
-    fill: 'none',
-  };
-  const circumference = 2 * Math.PI * circle.r;
-  const animatedRatio = useAnimatedValue(Math.min(ratio, 1));
+  const [initialRatio] = useState(ratio);
+
+  return (
+    <View style={[styles.container, { width: size, height: size }]}>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.track,
+          { borderWidth: strokeWidth, borderColor: trackColor ?? palette.outline },
+        ]}
+      />
+      {ratio > 0 && (
+        <Arc {...arc} color={arc.color ?? palette.primary} initialRatio={initialRatio} />
+      )}
+      {children}
+    </View>
+  );
+}
+
+function Arc({
+  ratio,
+  initialRatio,
+  size,
+  strokeWidth,
+  color,
+}: ArcProps & { initialRatio: number }) {
+  const radius = (size - strokeWidth) / 2;
+  const circumference = 2 * Math.PI * radius;
+  const animatedRatio = useAnimatedValue(ratio, Math.min(initialRatio, ratio));
   const animatedProps = useAnimatedProps(() => ({
     strokeDashoffset: circumference * (1 - animatedRatio.get()),
   }));
 
   return (
-    <View style={[styles.container, { width: size, height: size }]}>
-      <View style={styles.ring}>
-        <Svg width={size} height={size}>
-          <Circle {...circle} stroke={trackColor ?? palette.outline} />
-          <AnimatedCircle
-            {...circle}
-            stroke={color ?? palette.primary}
-            strokeOpacity={ratio > 0 ? 1 : 0}
-            strokeLinecap="round"
-            strokeDasharray={circumference}
-            animatedProps={animatedProps}
-          />
-        </Svg>
-      </View>
-      {children}
+    <View style={styles.arc}>
+      <Svg width={size} height={size}>
+        <AnimatedCircle
+          cx={size / 2}
+          cy={size / 2}
+          r={radius}
+          fill="none"
+          stroke={color}
+          strokeWidth={strokeWidth}
+          strokeLinecap="round"
+          strokeDasharray={circumference}
+          animatedProps={animatedProps}
+        />
+      </Svg>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center' },
-  ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+  track: { borderRadius: CORNER.pill },
+  arc: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

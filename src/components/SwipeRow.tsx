@@ -1,14 +1,20 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import ReanimatedSwipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { createThemedStyles, SPACE } from '@/theme';
+import { ENTER_TIMING } from '@/theme/transitions';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type AccessibleAction } from './Touchable';
+
+const ACTION_WIDTH = 80;
+const ACTIVATION_DISTANCE = 12;
+/** A release counts as if the finger had moved on at its speed for this long. */
+const PROJECTION_SECONDS = 0.1;
 
 export type SwipeAction = AccessibleAction & { icon: IconName; isDestructive?: boolean };
 
@@ -18,58 +24,98 @@ type SwipeRowProps = {
   children: ReactNode;
 };
 
-/** Reveals `actions` on a swipe to the left. */
+/**
+ * Reveals `actions` on a swipe to the left. It has one gesture and one animated view, where
+ * `ReanimatedSwipeable` has two and five, which every row of a list would pay for on each render.
+ */
 export function SwipeRow({ actions, children }: SwipeRowProps) {
   const styles = useStyles();
-  const swipeable = useRef<SwipeableMethods>(null);
   const [isRevealed, setIsRevealed] = useState(false);
+  const offset = useSharedValue(0);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const openOffset = -actions.length * ACTION_WIDTH;
+
+  function slideTo(targetOffset: number) {
+    'worklet';
+    offset.set(
+      withTiming(targetOffset, ENTER_TIMING, (isFinished) => {
+        if (isFinished && targetOffset === 0) scheduleOnRN(setIsRevealed, false);
+      }),
+    );
+  }
+
+  const swipe = Gesture.Pan()
+    .enabled(openOffset < 0)
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(setIsRevealed, true))
+    .onChange(({ changeX }) =>
+      offset.set(Math.min(0, Math.max(openOffset, offset.get() + changeX))),
+    )
+    .onEnd(({ velocityX }) =>
+      slideTo(offset.get() + velocityX * PROJECTION_SECONDS < openOffset / 2 ? openOffset : 0),
+    );
+
+  return (
+    <View>
+      {isRevealed && <SwipeActions actions={actions} onClose={() => slideTo(0)} />}
+      <GestureDetector gesture={swipe}>
+        <Animated.View style={[styles.content, slideStyle]}>
+          {children}
+          {/* While the actions show, a press on the row only closes them. */}
+          {isRevealed && (
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={() => slideTo(0)}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+function SwipeActions({ actions, onClose }: { actions: SwipeAction[]; onClose: () => void }) {
+  const styles = useStyles();
 
   function runAction(action: SwipeAction) {
-    swipeable.current?.close();
+    onClose();
     action.onPress();
   }
 
-  // A closed row renders only empty slots, which give the swipe its distance.
-  const renderActions = () =>
-    actions.map((action) => {
-      const color = action.isDestructive ? 'error' : 'primary';
-      return (
-        <View
-          key={action.label}
-          style={[styles.slot, action.isDestructive && styles.destructiveSlot]}
-        >
-          {isRevealed && (
-            <Touchable label={action.label} onPress={() => runAction(action)} style={styles.action}>
-              <Icon name={action.icon} color={color} />
-              <Text variant="labelStrong" color={color} scale="fixed" numberOfLines={1}>
-                {action.label}
-              </Text>
-            </Touchable>
-          )}
-        </View>
-      );
-    });
-
   return (
-    <ReanimatedSwipeable
-      ref={swipeable}
-      enabled={actions.length > 0}
-      overshootRight={false}
-      renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
-      onSwipeableClose={() => setIsRevealed(false)}
-      childrenContainerStyle={styles.content}
-    >
-      {/* The release of a swipe must not also press the row. */}
-      <View style={isRevealed && styles.pointerEventsDisabled}>{children}</View>
-    </ReanimatedSwipeable>
+    <View style={[StyleSheet.absoluteFill, styles.actions]}>
+      {actions.map((action) => {
+        const color = action.isDestructive ? 'error' : 'primary';
+        return (
+          <Touchable
+            key={action.label}
+            label={action.label}
+            onPress={() => runAction(action)}
+            style={[styles.action, action.isDestructive && styles.destructiveAction]}
+          >
+            <Icon name={action.icon} color={color} />
+            <Text variant="labelStrong" color={color} scale="fixed" numberOfLines={1}>
+              {action.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
   content: { backgroundColor: palette.surface },
-  pointerEventsDisabled: { pointerEvents: 'none' },
-  slot: { width: 80, backgroundColor: palette.primaryContainer },
-  destructiveSlot: { backgroundColor: palette.errorContainer },
-  action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.xs / 2 },
+  actions: { flexDirection: 'row', justifyContent: 'flex-end' },
+  action: {
+    width: ACTION_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs / 2,
+    backgroundColor: palette.primaryContainer,
+  },
+  destructiveAction: { backgroundColor: palette.errorContainer },
 }));

@@ -18,5 +18,6 @@ export function useSelectedDate(): [LocalDate, (date: LocalDate) => void] {
     if (backgroundMs >= RESET_AFTER_BACKGROUND_MS) setOtherDate(undefined);
   });
 
-  return [otherDate ?? today, (date) => setOtherDate(clampDate(date))];
+  const selectDate = (date: LocalDate) => setOtherDate(clampDate(date));
+  return [otherDate ?? today, selectDate];
 }

@@ -40,9 +40,9 @@ export function OccurrenceMark({ state, tapCommand, ratio, goalColors }: Occurre
   const icon = !showsTick && tapCommand && TAP_ICONS[tapCommand];
   return (
     <ProgressRing
-      ratio={ratio}
+      ratio={showsTick ? 0 : ratio}
       size={MARK_SIZE}
-      strokeWidth={3.5}
+      strokeWidth={3}
       color={accent}
       trackColor={track}
     >

@@ -80,6 +80,8 @@ function RowContent({ occurrence, goalColor }: { occurrence: Occurrence; goalCol
           style={styles.content}
         >
           <OccurrenceMark
+            // Another day's mark appears at once; only a change within a day is animated.
+            key={date}
             state={occurrence.state}
             tapCommand={tapCommand}
             ratio={getCompletionRatio(live.liveRecord, schedule)}
