@@ -1,4 +1,6 @@
-import type { AppData } from '@/lib/domain/app-data';
+import type { AppData, MonthRecords } from '@/lib/domain/app-data';
+
+import { parseMonthRecords, serializeMonthRecords } from './record-rows';
 
 /** The parts of `AppData` that are stored separately, by name: `goals`, `records/2026-03`. */
 export type Partitions = Map<string, unknown>;
@@ -35,6 +37,18 @@ export function joinPartitions(partitions: Partitions): AppData {
   }
   // Every entity passed its schema before it was committed.
   return data as AppData;
+}
+
+function holdsRecords(partitionName: string): boolean {
+  return partitionName.startsWith('records/');
+}
+
+export function serializePartition(name: string, value: unknown): string {
+  return holdsRecords(name) ? serializeMonthRecords(value as MonthRecords) : JSON.stringify(value);
+}
+
+export function parsePartition(name: string, text: string): unknown {
+  return holdsRecords(name) ? parseMonthRecords(text) : JSON.parse(text);
 }
 
 function isHighSurrogate(codeUnit: number): boolean {

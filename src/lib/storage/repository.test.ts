@@ -1,8 +1,11 @@
+import fc from 'fast-check';
+
 import type { AppData } from '@/lib/domain/app-data';
 import { applyChangeSet } from '@/lib/domain/change-set';
 import { listDates } from '@/lib/domain/dates';
 import { buildData, buildGoal, buildRecord, buildRoutine, buildTodo } from '@dev/builders';
 import { createFakeStorage, type FaultKind } from '@dev/fakes/storage';
+import { historyArbitrary } from '@test/arbitraries';
 import { readStoredData } from '@test/stored-data';
 
 import { createRepository } from './repository';
@@ -92,6 +95,15 @@ test('ten years of 20 daily routines save and load', async () => {
   const { storage } = await createStoredRepository(data);
 
   expect(await readStoredData(storage)).toEqual(data);
+});
+
+test('any state that the app can reach loads as it was stored', async () => {
+  const property = fc.asyncProperty(historyArbitrary, async ({ data }) => {
+    const { storage } = await createStoredRepository(data);
+
+    expect(await readStoredData(storage)).toEqual(data);
+  });
+  await fc.assert(property, { seed: 20_260_310, numRuns: 50 });
 });
 
 test('a month of more than 2 MB is stored in chunks that survive UTF-8', async () => {

@@ -3,6 +3,8 @@ import type { KeyValueStorage } from '@/lib/services/key-value-storage';
 
 import {
   joinPartitions,
+  parsePartition,
+  serializePartition,
   splitIntoChunks,
   splitIntoPartitions,
   type Partitions,
@@ -86,16 +88,15 @@ export function createRepository(storage: KeyValueStorage, createId: () => strin
     const partitions: Partitions = new Map();
     for (const [name, keys] of Object.entries(manifest)) {
       const text = keys.map((key) => requireValue(key, chunkByKey.get(key))).join('');
-      partitions.set(name, JSON.parse(text));
+      partitions.set(name, parsePartition(name, text));
     }
     return { manifestKey, manifest, partitions };
   }
 
   async function writePartition(commitId: string, name: string, value: unknown) {
-    const entries = splitIntoChunks(JSON.stringify(value)).map((chunk, index): [string, string] => [
-      getChunkKey(commitId, name, index),
-      chunk,
-    ]);
+    const entries = splitIntoChunks(serializePartition(name, value)).map(
+      (chunk, index): [string, string] => [getChunkKey(commitId, name, index), chunk],
+    );
     await storage.multiSet(entries);
     return entries.map(([key]) => key);
   }
