@@ -32,6 +32,8 @@ export function SearchResults({ query }: { query: string }) {
     <FlashList
       ref={list}
       data={matches}
+      // Every keystroke renders all mounted rows again, so few are kept beyond the screen.
+      drawDistance={60}
       keyExtractor={(todo) => todo.id}
       // A row that is recycled between an open and a done todo would animate its tick.
       getItemType={(todo) => (todo.done ? 'done' : 'open')}

@@ -24,7 +24,7 @@ const COLUMNS = [
 type Column = (typeof COLUMNS)[number];
 type Status = RecordState | 'missed' | 'notDue';
 
-export type HistoryLabels = {
+type HistoryLabels = {
   columns: Record<Column, string>;
   statuses: Record<Status, string>;
   minutesUnit: string;

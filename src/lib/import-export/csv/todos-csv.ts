@@ -8,7 +8,7 @@ const COLUMNS = ['date', 'time', 'title', 'status', 'completedOn', 'checklist', 
 
 type Column = (typeof COLUMNS)[number];
 
-export type TodoLabels = {
+type TodoLabels = {
   columns: Record<Column, string>;
   statuses: Record<'done' | 'open', string>;
 };

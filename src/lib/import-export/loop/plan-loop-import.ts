@@ -29,7 +29,7 @@ export type HabitPlan = {
   approximations: Approximation[];
 };
 
-export type LoopImportPlan = { habitPlans: HabitPlan[]; changes: ChangeSet };
+type LoopImportPlan = { habitPlans: HabitPlan[]; changes: ChangeSet };
 
 /** Decides what an import adds to `data`. It never changes or removes anything. */
 export function planLoopImport(
