@@ -1,11 +1,16 @@
 import { listMonthRecords, SCHEMA_VERSION, type AppData } from '@/lib/domain/app-data';
 import { applyChangeSet } from '@/lib/domain/change-set';
 import type { ChecklistItem } from '@/lib/domain/field-schemas';
+import { recordSchema } from '@/lib/domain/record-schema';
 import { toIsoString } from '@/lib/domain/time-zone';
 import { findRunningTimer, pauseTimer } from '@/lib/domain/timer';
 
 import { FORMAT_NAME, type ListName } from './backup-format';
 import type { SlicedTask } from './sliced-task';
+
+// A loaded record and a newly made one hold their fields in different orders. Writing them in the
+// schema's order makes two exports of the same data identical.
+const RECORD_FIELDS = Object.keys(recordSchema.shape);
 
 type ChecklistParent = { id: string; checklist: ChecklistItem[] };
 
@@ -25,9 +30,10 @@ export function* serializeBackup(data: AppData, now: number): SlicedTask<string>
   const entryCount = Object.values(lists).reduce((total, list) => total + list.length, 0);
   let serializedCount = 0;
   for (const [name, list] of Object.entries(lists)) {
+    const fields = name === 'records' ? RECORD_FIELDS : undefined;
     const lines: string[] = [];
     for (const entry of list) {
-      lines.push(`\n${JSON.stringify(entry)}`);
+      lines.push(`\n${JSON.stringify(entry, fields)}`);
       serializedCount += 1;
       yield serializedCount / entryCount;
     }
