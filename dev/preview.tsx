@@ -12,6 +12,7 @@ import { AlertHost } from './browser/AlertHost';
 import { createPreviewCalendarReader } from './browser/calendar-reader';
 import { createPreviewFileGateway } from './browser/file-gateway';
 import { createPreviewNotifier } from './browser/notifier';
+import { cancelClicksAfterDrags } from './browser/presses';
 import { indexedDbStorage } from './browser/storage';
 import { imitateNativeTextFields } from './browser/text-fields';
 import { createFakeServices } from './fakes';
@@ -53,6 +54,7 @@ async function storeSampleData() {
 }
 
 imitateNativeTextFields();
+cancelClicksAfterDrags();
 
 if (new URLSearchParams(location.search).get('data') === 'sample') {
   void storeSampleData();

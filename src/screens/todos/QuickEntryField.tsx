@@ -63,6 +63,7 @@ export function QuickEntryField({ inputRef, onFocus, onSubmit, onDismiss }: Quic
           text={text}
           enterKeyHint="done"
           submitBehavior="submit"
+          blurOnSubmit={false}
           onFocus={onFocus}
           onChangeText={handleChangeText}
           // Unlike `onKeyPress`, this does not fire for a return key that confirms a composition.
