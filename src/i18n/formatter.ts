@@ -26,11 +26,26 @@ export function createFormatter(language: Language, uses24HourClock: boolean) {
   const t = i18n.getFixedT(language);
   const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
 
+  // Every row and day cell formats the same few values on each render.
+  const textByKey = new Map<string, string>();
+
+  function formatDateTime(
+    dateTime: string,
+    style: `date.${DateStyle}` | 'time12' | 'time24',
+  ): string {
+    const key = `${style} ${dateTime}`;
+    const text =
+      textByKey.get(key) ??
+      dayjs
+        .utc(dateTime)
+        .locale(language)
+        .format(t(`format.${style}`));
+    textByKey.set(key, text);
+    return text;
+  }
+
   function formatDate(date: LocalDate, style: DateStyle): string {
-    return dayjs
-      .utc(date)
-      .locale(language)
-      .format(t(`format.date.${style}`));
+    return formatDateTime(date, `date.${style}`);
   }
 
   /** Adds the year when it differs from the year of `today`. */
@@ -54,8 +69,7 @@ export function createFormatter(language: Language, uses24HourClock: boolean) {
   }
 
   function formatTime(time: LocalTime): string {
-    const pattern = uses24HourClock ? t('format.time24') : t('format.time12');
-    return dayjs.utc(`${A_SUNDAY} ${time}`).locale(language).format(pattern);
+    return formatDateTime(`${A_SUNDAY} ${time}`, uses24HourClock ? 'time24' : 'time12');
   }
 
   function formatNumber(value: number): string {

@@ -1,10 +1,4 @@
-import {
-  findById,
-  listMonthRecords,
-  type AppData,
-  type MonthRecords,
-  type RecordsByMonth,
-} from './app-data';
+import { findById, type AppData, type MonthRecords, type RecordsByMonth } from './app-data';
 import { MINUTE_MS } from './dates';
 import { RANGES } from './limits';
 import { memoizeByReference } from './memoize';
@@ -18,9 +12,15 @@ const FORGOTTEN_AFTER_MINUTES = 60;
 
 type RunningTimer = { routine: Routine; schedule: Schedule; record: RoutineRecord };
 
-const findRunningRecordInMonth = memoizeByReference((monthRecords: MonthRecords) =>
-  listMonthRecords(monthRecords).find((record) => record.timerStartedAt !== undefined),
-);
+// A launch searches every month, so this builds no list of their records.
+const findRunningRecordInMonth = memoizeByReference((monthRecords: MonthRecords) => {
+  for (const dayRecords of Object.values(monthRecords)) {
+    for (const routineId in dayRecords) {
+      if (dayRecords[routineId]?.timerStartedAt !== undefined) return dayRecords[routineId];
+    }
+  }
+  return undefined;
+});
 
 /** At most one record has a running timer. */
 export const findRunningRecord = memoizeByReference((records: RecordsByMonth) =>
