@@ -101,7 +101,7 @@ export function createFakeNotifier(clock: Clock, platform: keyof typeof PLATFORM
       pending = [];
     },
     subscribeToResponses: responses.subscribe,
-    openExactAlarmSettings:
+    openAlarmPermissionPage:
       platform === 'android'
         ? async () => void (system.exactAlarmSettingsOpenCount += 1)
         : undefined,

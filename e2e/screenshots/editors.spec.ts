@@ -33,3 +33,8 @@ defineScene('routine-editor-delete', {
 defineScene('pause', { path: '/pause?routineId=walk' });
 
 defineScene('not-found', { path: '/routine-editor?id=unknown' });
+
+defineScene('routine-editor-date', {
+  path: '/routine-editor?id=plants',
+  prepare: ({ page, t }) => getControl(page, new RegExp(`^${t('routines.ends')},`)).click(),
+});

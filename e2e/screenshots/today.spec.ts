@@ -87,3 +87,18 @@ for (const [name, routineId, date] of [
     createData: (data) => startWalkTimer(data),
   });
 }
+
+defineScene('today-swiped', {
+  async prepare({ page }) {
+    const { x, y, width } = (await getControl(page, /20\/30/).boundingBox())!;
+    await page.mouse.move(x + width - 10, y + 30);
+    await page.mouse.down();
+    await page.mouse.move(x + 10, y + 30, { steps: 12 });
+    await page.mouse.up();
+  },
+});
+
+// No editor or backup can store a routine without its list of revisions.
+defineScene('render-error', {
+  createData: (data) => ({ ...data, routines: [buildRoutine({ revisions: undefined })] }),
+});

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACE.md,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: SPACE.md },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minWidth: 0, paddingVertical: SPACE.md },
   action: {
     minHeight: 44,
     minWidth: 44,

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { NotificationPermission } from '@/lib/services/notifier';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import {
-  openExactAlarmSettings,
+  openAlarmPermissionPage,
   requestPermission,
   selectPermission,
 } from '@/store/notification-permission';
@@ -62,12 +62,12 @@ function PermissionDetails({ permission }: { permission: NotificationPermission 
       )}
       {permission === 'granted' && (
         <RowGroup>
-          {notifier.openExactAlarmSettings && (
+          {notifier.openAlarmPermissionPage && (
             <ListRow
               icon="alarm-outline"
               label={t('reminders.settings.exactAlarms')}
               description={t('reminders.settings.exactAlarmsHint')}
-              onPress={() => void dispatch(openExactAlarmSettings())}
+              onPress={() => void dispatch(openAlarmPermissionPage())}
             />
           )}
           <ListRow

@@ -16,9 +16,12 @@ function describeRepeat(schedule: Schedule, weekStart: WeekStart, tools: TextToo
     case 'daily':
       return t('schedule.daily');
     case 'weekdays':
+      // Alone, the short Korean and Japanese names read as "day" or "month".
       return listWeekdays(weekStart)
         .filter((weekday) => schedule.weekdays.includes(weekday))
-        .map((weekday) => formatter.formatWeekday(weekday, 'short'))
+        .map((weekday) =>
+          formatter.formatWeekday(weekday, schedule.weekdays.length > 1 ? 'short' : 'long'),
+        )
         .join(t('format.weekdaySeparator'));
     case 'weekly_quota':
       return t('schedule.weeklyQuota', { count: schedule.timesPerWeek ?? 1 });

@@ -60,9 +60,9 @@ export function requestPermissionIfUndetermined(): AppThunk<Promise<void>> {
   };
 }
 
-export function openExactAlarmSettings(): AppThunk<Promise<void>> {
+export function openAlarmPermissionPage(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
-    await services.notifier.openExactAlarmSettings?.();
+    await services.notifier.openAlarmPermissionPage?.();
     // An alarm that was set without the permission stays inexact until it is set again.
     dispatch(syncInvalidated());
   };

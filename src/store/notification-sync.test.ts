@@ -11,7 +11,7 @@ import {
 } from '@test/launch-notifications';
 import { readStoredData } from '@test/stored-data';
 
-import { openExactAlarmSettings } from './notification-permission';
+import { openAlarmPermissionPage } from './notification-permission';
 import { replaceData, saveChanges } from './save';
 import { saveSettings } from './settings';
 
@@ -127,7 +127,7 @@ describe('a foreground', () => {
 
   test('after the exact alarm settings sets every alarm again', async () => {
     const { store, notifier } = await launchNotifications({ todos: [milk] });
-    await store.dispatch(openExactAlarmSettings());
+    await store.dispatch(openAlarmPermissionPage());
     notifier.calls.length = 0;
 
     await enterForeground(store);

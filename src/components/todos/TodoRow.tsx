@@ -66,7 +66,7 @@ export function TodoRow({ todo, showsDate = false, actions, onLongPress }: TodoR
           >
             {title}
           </Text>
-          <Caption parts={captionParts} />
+          <Caption parts={captionParts} numberOfLines={2} />
         </View>
         {showsBell && <Icon name="notifications-outline" size="small" color="onSurfaceVariant" />}
       </Touchable>

@@ -210,14 +210,14 @@ if (isAndroid) {
   test('Android 11 has no exact alarm link', () => {
     setApiLevel(30);
 
-    expect(createDeviceNotifier().openExactAlarmSettings).toBeUndefined();
+    expect(createDeviceNotifier().openAlarmPermissionPage).toBeUndefined();
   });
 
   test('Android 12 links to the exact alarm page', async () => {
     setApiLevel(31);
     jest.mocked(Linking.sendIntent).mockResolvedValue();
 
-    await createDeviceNotifier().openExactAlarmSettings?.();
+    await createDeviceNotifier().openAlarmPermissionPage?.();
 
     expect(Linking.sendIntent).toHaveBeenCalledWith(
       'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
@@ -228,7 +228,7 @@ if (isAndroid) {
     setApiLevel(31);
     jest.mocked(Linking.sendIntent).mockRejectedValue(new Error('Could not launch Intent.'));
 
-    await createDeviceNotifier().openExactAlarmSettings?.();
+    await createDeviceNotifier().openAlarmPermissionPage?.();
 
     expect(Linking.openSettings).toHaveBeenCalled();
   });
@@ -236,7 +236,7 @@ if (isAndroid) {
   test('iOS holds 64 notifications and has no exact alarm link', () => {
     expect(createDeviceNotifier()).toMatchObject({
       maxPendingCount: 64,
-      openExactAlarmSettings: undefined,
+      openAlarmPermissionPage: undefined,
     });
   });
 }

@@ -61,7 +61,7 @@ export function createDeviceNotifier(): Notifier {
     cancel: Notifications.cancelScheduledNotificationAsync,
     cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
     subscribeToResponses,
-    openExactAlarmSettings: needsExactAlarms ? openExactAlarmSettings : undefined,
+    openAlarmPermissionPage: needsExactAlarms ? openAlarmPermissionPage : undefined,
   };
 }
 
@@ -155,7 +155,7 @@ function parsePayload(payload: unknown) {
   }
 }
 
-function openExactAlarmSettings(): Promise<void> {
+function openAlarmPermissionPage(): Promise<void> {
   // A manufacturer's settings app may lack this page.
   return Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(() =>
     Linking.openSettings(),

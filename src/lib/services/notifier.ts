@@ -40,5 +40,5 @@ export type Notifier = {
   /** `listener` first receives the response that launched the app. Returns the unsubscriber. */
   subscribeToResponses(listener: (response: NotificationResponse) => void): () => void;
   /** Defined only where on-time delivery needs a permission of its own: Android 12 and later. */
-  openExactAlarmSettings?: () => Promise<void>;
+  openAlarmPermissionPage?: () => Promise<void>;
 };
