@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { CORNER, createThemedStyles, MIN_TARGET_SIZE, SPACE, useTheme } from '@/theme';
+import { CORNER, createThemedStyles, SQUARE_TARGET_STYLE, SPACE, useTheme } from '@/theme';
 
 import { Checkmark } from './Checkmark';
 import { Text } from './Text';
@@ -71,12 +71,7 @@ export function CheckboxRow({ description, strikesThrough, ...props }: CheckboxR
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  target: {
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  target: SQUARE_TARGET_STYLE,
   box: {
     width: 24,
     height: 24,

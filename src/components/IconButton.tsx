@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { CORNER, createThemedStyles, MIN_TARGET_SIZE, type ColorName } from '@/theme';
+import { CORNER, createThemedStyles, SQUARE_TARGET_STYLE, type ColorName } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -29,12 +29,7 @@ export function IconButton(props: IconButtonProps) {
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  target: {
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  target: SQUARE_TARGET_STYLE,
   circle: {
     width: 38,
     height: 38,

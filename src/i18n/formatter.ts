@@ -13,7 +13,7 @@ dayjs.extend(utc);
 
 type DateStyle = keyof typeof format.en.date;
 
-const A_SUNDAY = '2023-01-01';
+const REFERENCE_SUNDAY = '2023-01-01';
 const RELATIVE_DAY_KEYS = new Map([
   [-1, 'common.yesterday'],
   [0, 'common.today'],
@@ -62,14 +62,14 @@ export function createFormatter(language: Language, uses24HourClock: boolean) {
 
   function formatWeekday(weekday: number, width: 'narrow' | 'short' | 'long'): string {
     const name = formatDate(
-      shiftDate(A_SUNDAY, weekday),
+      shiftDate(REFERENCE_SUNDAY, weekday),
       width === 'long' ? 'weekday' : 'weekdayShort',
     );
     return width === 'narrow' ? name.charAt(0) : name;
   }
 
   function formatTime(time: LocalTime): string {
-    return formatDateTime(`${A_SUNDAY} ${time}`, uses24HourClock ? 'time24' : 'time12');
+    return formatDateTime(`${REFERENCE_SUNDAY} ${time}`, uses24HourClock ? 'time24' : 'time12');
   }
 
   function formatNumber(value: number): string {

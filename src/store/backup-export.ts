@@ -22,7 +22,7 @@ function serializeCurrentData(onProgress?: ProgressListener): AppThunk<Promise<s
     runSlicedTask(serializeBackup(getState().data, clock.getInstant()), clock, onProgress);
 }
 
-function showExportFailure() {
+function createExportFailureToast() {
   return toastShown({ message: i18n.t('backup.export.failed'), isError: true });
 }
 
@@ -35,7 +35,7 @@ export function shareBackup(onProgress?: ProgressListener): AppThunk<Promise<voi
       await files.shareFile(createBackupFile(`dayleaf-${today}`, text));
       await dispatch(saveBackupState({ lastExportedOn: today }));
     } catch {
-      dispatch(showExportFailure());
+      dispatch(createExportFailureToast());
     }
   };
 }
@@ -52,7 +52,7 @@ export function saveBackupToDirectory(onProgress?: ProgressListener): AppThunk<P
       await dispatch(saveBackupState({ lastExportedOn: today }));
       dispatch(toastShown({ message: i18n.t('backup.export.saved', { name: directory.name }) }));
     } catch {
-      dispatch(showExportFailure());
+      dispatch(createExportFailureToast());
     }
   };
 }
@@ -69,7 +69,7 @@ export function chooseCopyDirectory(): AppThunk<Promise<void>> {
       await dispatch(saveBackupState({ copyDirectory }));
       await dispatch(copyDailySnapshot(await dispatch(serializeCurrentData())));
     } catch {
-      dispatch(showExportFailure());
+      dispatch(createExportFailureToast());
     }
   };
 }

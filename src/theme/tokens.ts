@@ -5,6 +5,14 @@ export const GUTTER = SPACE.lg;
 export const CORNER = { control: 8, card: 12, sheet: 20, pill: 999 } as const;
 export const MIN_TARGET_SIZE = 44;
 
+/** The smallest pressable square, with its content centred. */
+export const SQUARE_TARGET_STYLE = {
+  width: MIN_TARGET_SIZE,
+  height: MIN_TARGET_SIZE,
+  alignItems: 'center',
+  justifyContent: 'center',
+} as const;
+
 export const SHADOW = {
   card: '0 2px 8px rgba(22, 27, 24, 0.04)',
   floating: '0 6px 18px rgba(22, 27, 24, 0.18)',

@@ -10,7 +10,7 @@ import { IconButton } from '@/components/IconButton';
 import { TextField } from '@/components/TextField';
 import { Touchable, type AccessibleAction } from '@/components/Touchable';
 import type { ChecklistItem } from '@/lib/domain/field-schemas';
-import { createThemedStyles, MIN_TARGET_SIZE, SPACE } from '@/theme';
+import { createThemedStyles, SQUARE_TARGET_STYLE, SPACE } from '@/theme';
 
 type ChecklistItemRowProps = {
   item: ChecklistItem;
@@ -80,12 +80,7 @@ export function ChecklistItemRow(props: ChecklistItemRowProps) {
 const useStyles = createThemedStyles((palette) => ({
   item: { backgroundColor: palette.surface },
   row: { flexDirection: 'row', alignItems: 'center', padding: SPACE.xs },
-  handle: {
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  handle: SQUARE_TARGET_STYLE,
   input: { flex: 1, paddingVertical: SPACE.md },
   error: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
 }));

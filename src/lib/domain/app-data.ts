@@ -76,6 +76,10 @@ export function listRoutineRecords(
     .filter((record) => record.date >= startDate);
 }
 
+export function listAllTodos(todos: TodosByMonth): Todo[] {
+  return Object.values(todos).flatMap((monthTodos) => Object.values(monthTodos));
+}
+
 export function findTodo(todos: TodosByMonth, id: string): Todo | undefined {
   return Object.values(todos).find((monthTodos) => Object.hasOwn(monthTodos, id))?.[id];
 }

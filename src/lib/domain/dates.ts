@@ -75,8 +75,13 @@ export function listWeekdays(weekStart: WeekStart): number[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_, index) => (weekStart + index) % DAYS_PER_WEEK);
 }
 
+/** Returns 0 for the first day of the week to 6 for the last. */
+export function getIndexInWeek(date: LocalDate, weekStart: WeekStart): number {
+  return (getWeekday(date) - weekStart + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+}
+
 export function getFirstDateOfWeek(date: LocalDate, weekStart: WeekStart): LocalDate {
-  return shiftDate(date, -((getWeekday(date) - weekStart + DAYS_PER_WEEK) % DAYS_PER_WEEK));
+  return shiftDate(date, -getIndexInWeek(date, weekStart));
 }
 
 export function listWeekDates(date: LocalDate, weekStart: WeekStart): LocalDate[] {

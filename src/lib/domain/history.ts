@@ -76,11 +76,16 @@ export function getHistoryMonth(history: History, month: MonthKey): HistoryMonth
   return historyMonth;
 }
 
-/** Returns a month before which nothing is due. A record can precede every start date. */
-function getFirstMonth({ routines, records }: History): MonthKey {
-  const startDate = routines
+/** Earlier schedules count too. Without routines it returns `MAX_DATE`. */
+export function getEarliestStartDate(routines: Routine[]): LocalDate {
+  return routines
     .flatMap((routine) => [routine, ...routine.revisions])
     .reduce((date, schedule) => getEarlierDate(date, schedule.startDate), MAX_DATE);
+}
+
+/** Returns a month before which nothing is due. A record can precede every start date. */
+function getFirstMonth({ routines, records }: History): MonthKey {
+  const startDate = getEarliestStartDate(routines);
   return Object.keys(records).reduce(getEarlierDate, getMonthKey(startDate));
 }
 

@@ -1,5 +1,5 @@
 import { findRecord, type RecordsByMonth } from './app-data';
-import { DAYS_PER_WEEK, getWeekday, listWeekDates, shiftDate, type LocalDate } from './dates';
+import { DAYS_PER_WEEK, getIndexInWeek, listWeekDates, shiftDate, type LocalDate } from './dates';
 import { isRecordResolved } from './records';
 import type { Routine } from './routine-schema';
 import { getScheduleOn, isRoutineScheduled } from './schedule';
@@ -34,7 +34,7 @@ export function isQuotaDayRequired(
   records: RecordsByMonth,
 ): boolean {
   const { timesPerWeek = 0, weekStart = 0 } = getScheduleOn(routine, date);
-  const earlierDayCount = (getWeekday(date) - weekStart + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const earlierDayCount = getIndexInWeek(date, weekStart);
   const remainingDayCount = DAYS_PER_WEEK - earlierDayCount;
   if (timesPerWeek < remainingDayCount) return false;
 

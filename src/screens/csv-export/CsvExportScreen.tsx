@@ -8,9 +8,10 @@ import { NavigationBar } from '@/components/NavigationBar';
 import { Page, PageScrollView } from '@/components/Page';
 import { Text } from '@/components/Text';
 import { waitForPaint } from '@/components/wait-for-paint';
+import { countEntities } from '@/lib/domain/data-counts';
 import { shareCsv, type CsvKind } from '@/store/csv-export';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectRoutines, selectTodos } from '@/store/selectors';
+import { selectRoutines } from '@/store/selectors';
 import { SPACE } from '@/theme';
 
 import { CsvFileCard } from './CsvFileCard';
@@ -21,11 +22,11 @@ export function CsvExportScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const routines = useAppSelector(selectRoutines);
-  const todos = useAppSelector(selectTodos);
+  const todoCount = useAppSelector((state) => countEntities(state.data).todos);
   const [busyKind, setBusyKind] = useState<CsvKind>();
   const itemCounts = {
     history: routines.length,
-    todos: Object.values(todos).reduce((sum, month) => sum + Object.keys(month).length, 0),
+    todos: todoCount,
   };
 
   async function exportFile(kind: CsvKind) {

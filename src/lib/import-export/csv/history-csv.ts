@@ -2,6 +2,7 @@ import { findById, type AppData } from '@/lib/domain/app-data';
 import type { ChangeContext } from '@/lib/domain/change-set';
 import { getEarlierDate, listDates, type LocalDate } from '@/lib/domain/dates';
 import { sortGoals } from '@/lib/domain/goal-changes';
+import { getEarliestStartDate } from '@/lib/domain/history';
 import { getOccurrence, type Occurrence } from '@/lib/domain/occurrences';
 import type { RecordState } from '@/lib/domain/record-schema';
 import { getProgress, getTarget } from '@/lib/domain/records';
@@ -38,10 +39,7 @@ function getStatus({ state, isDue, date }: Occurrence, today: LocalDate): Status
 
 /** Lists every date from the first start to `today`, and every other date that has a record. */
 function listHistoryDates(data: AppData, today: LocalDate): LocalDate[] {
-  const firstDate = data.routines
-    .flatMap((routine) => [routine, ...routine.revisions])
-    .map(({ startDate }) => startDate)
-    .reduce(getEarlierDate, today);
+  const firstDate = getEarlierDate(getEarliestStartDate(data.routines), today);
   const recordDates = Object.values(data.records).flatMap((month) => Object.keys(month));
   return [...new Set([...listDates(firstDate, today), ...recordDates])].sort();
 }

@@ -1,4 +1,4 @@
-import type { TodosByMonth } from '@/lib/domain/app-data';
+import { listAllTodos, type TodosByMonth } from '@/lib/domain/app-data';
 import { compareTimes } from '@/lib/domain/dates';
 import type { Todo } from '@/lib/domain/todo-schema';
 
@@ -33,9 +33,6 @@ export function createTodosCsv(todos: TodosByMonth, labels: TodoLabels): string 
     return COLUMNS.map((column) => cells[column]);
   }
 
-  const rows = Object.values(todos)
-    .flatMap((monthTodos) => Object.values(monthTodos))
-    .sort(compareTodos)
-    .map(createRow);
+  const rows = listAllTodos(todos).sort(compareTodos).map(createRow);
   return serializeCsv([COLUMNS.map((column) => labels.columns[column]), ...rows]);
 }

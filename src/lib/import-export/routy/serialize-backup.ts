@@ -1,4 +1,9 @@
-import { listMonthRecords, SCHEMA_VERSION, type AppData } from '@/lib/domain/app-data';
+import {
+  listAllTodos,
+  listMonthRecords,
+  SCHEMA_VERSION,
+  type AppData,
+} from '@/lib/domain/app-data';
 import { applyChangeSet } from '@/lib/domain/change-set';
 import type { ChecklistItem } from '@/lib/domain/field-schemas';
 import { recordSchema } from '@/lib/domain/record-schema';
@@ -49,7 +54,7 @@ function pauseRunningTimer(data: AppData, now: number): AppData {
 }
 
 function flattenData(data: AppData): Record<ListName, object[]> {
-  const todos = Object.values(data.todos).flatMap((monthTodos) => Object.values(monthTodos));
+  const todos = listAllTodos(data.todos);
   return {
     goals: data.goals,
     routines: data.routines.map(omitChecklist),
