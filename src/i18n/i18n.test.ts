@@ -2,23 +2,26 @@ import { i18n } from '.';
 import { createFormatter } from './formatter';
 import { MESSAGES } from './messages';
 
-/** Maps each key, without its plural suffix, to its number of distinct placeholders. */
-function countPlaceholders(messages: object, prefix = ''): Record<string, number> {
-  const entries = Object.entries(messages).flatMap(([key, value]): [string, number][] => {
+/** Maps each key, without its plural suffix, to the sorted names of its placeholders. */
+function collectPlaceholders(messages: object, prefix = ''): Record<string, string[]> {
+  const entries = Object.entries(messages).flatMap(([key, value]): [string, string[]][] => {
     if (typeof value !== 'string')
-      return Object.entries(countPlaceholders(value, `${prefix}${key}.`));
-    const names = [...value.matchAll(/{{(\w+)/g)].map((match) => match[1]!);
-    return key.endsWith('_one') ? [] : [[prefix + key, new Set(names).size]];
+      return Object.entries(collectPlaceholders(value, `${prefix}${key}.`));
+    // A date range names its year at the end in English, and at the start in Korean and Japanese.
+    const names = [...value.matchAll(/{{(\w+)/g)].map((match) =>
+      match[1]!.replace('startYear', 'endYear'),
+    );
+    return key.endsWith('_one') ? [] : [[prefix + key, [...new Set(names)].sort()]];
   });
   return Object.fromEntries(entries);
 }
 
 test.each(['ko', 'ja'] as const)(
-  'every %s text has as many placeholders as its English text',
+  'every %s text has the placeholders of its English text',
   (language) => {
     for (const [feature, messages] of Object.entries(MESSAGES)) {
-      expect(countPlaceholders(messages[language], `${feature}.`)).toEqual(
-        countPlaceholders(messages.en, `${feature}.`),
+      expect(collectPlaceholders(messages[language], `${feature}.`)).toEqual(
+        collectPlaceholders(messages.en, `${feature}.`),
       );
     }
   },

@@ -16,6 +16,7 @@ import {
 import { readStoredData } from '@test/stored-data';
 
 const MINUTE_MS = 60_000;
+const TOAST_DURATION_MS = 6000;
 const WALK = buildRoutine({
   id: 'walk',
   title: 'Walk',
@@ -249,8 +250,9 @@ describe('pausing', () => {
     await press(/^Pause routines/);
     await press('Select all');
     await press('Pause');
+    await advanceTime(TOAST_DURATION_MS);
 
-    expect(screen.getAllByLabelText('Resume')).toHaveLength(2);
+    expect(screen.getAllByText('Paused until you resume')).toHaveLength(2);
     expect(screen.getByText('No routines today')).toBeOnTheScreen();
   });
 
